@@ -1,0 +1,8 @@
+module.exports = (api) => {
+    api.cache(true);
+    return {
+        presets: ['babel-preset-expo'],
+        plugins: [['react-native-unistyles/plugin', { root: 'sources' }]],
+        env: { production: { plugins: ['transform-remove-console'] } },
+    };
+};
