@@ -1,0 +1,5 @@
+import { z } from 'zod';
+
+export const integrationFrames = {
+    dapnet_log: z.object({}),
+};

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { orNull } from '@/station/link/decoding';
+import { identitySchema } from '@/station/model/identity';
+import { stationTime, wireId } from './fields';
+
+/** Only the id and the ISSI must be right: an emergency with a garbled time is still an emergency. */
+export const wireEmergency = z.object({
+    id: wireId,
+    issi: identitySchema,
+    at: orNull(stationTime),
+    lat: orNull(z.number().min(-90).max(90)),
+    lon: orNull(z.number().min(-180).max(180)),
+    state: z.enum(['active', 'cleared']).catch('active'),
+});
+
+export const emergencyFrames = { emergency: wireEmergency };

@@ -1,0 +1,3 @@
+export const trafficFrames = {};
+
+export const trafficSnapshot = {};

@@ -1,0 +1,6 @@
+import type { Instruments } from '@/station/model/instruments';
+import type { TokenWire } from '../frames';
+
+export function createInstruments(_wire: TokenWire): Instruments {
+    return {};
+}

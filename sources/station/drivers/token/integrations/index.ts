@@ -1,0 +1,11 @@
+import type { IntegrationControl } from '@/station/model/integrations';
+import type { WifiControl } from '@/station/model/wifi';
+import type { TokenWire } from '../frames';
+
+export function createIntegrations(_wire: TokenWire): IntegrationControl {
+    return {};
+}
+
+export function createWifi(_wire: TokenWire): WifiControl {
+    return {};
+}

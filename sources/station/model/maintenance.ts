@@ -1,0 +1,1 @@
+export type MaintenanceControl = object;

@@ -1,0 +1,42 @@
+import { round } from 'es-toolkit';
+import type { Emergency, EmergencyEnd } from '@/station/model/emergency';
+import type { Issi } from '@/station/model/identity';
+import { StationError } from '@/station/model/stationError';
+import type { SimulatedRadios } from './radios';
+import type { World } from './world';
+
+export interface SimulatedEmergencies {
+    active: ReadonlyMap<Issi, Emergency>;
+    /** Without an ISSI, any calm radio raises it. */
+    raise(issi?: Issi): void;
+    end(issi: Issi, reason: EmergencyEnd['reason']): void;
+}
+
+const EMERGENCY_EVERY_MS = 5 * 60_000;
+const MAST = { lat: 50.2317, lon: 8.4572 };
+
+export function simulateEmergencies(world: World, radios: SimulatedRadios): SimulatedEmergencies {
+    const { emit, power, random, timers } = world;
+    const active = new Map<Issi, Emergency>();
+    const near = (degrees: number): number => round(degrees + random.noise(0.02), 5);
+
+    function raise(issi = random.pick([...radios.registered.keys()].filter((calm) => !active.has(calm)))): void {
+        if (issi === undefined || active.has(issi)) return;
+        const at = Date.now();
+        const emergency = { issi, at, position: { lat: near(MAST.lat), lon: near(MAST.lon), at } };
+        active.set(issi, emergency);
+        emit({ type: 'emergency', emergency });
+    }
+
+    power.on('halt', () => active.clear());
+    power.on('boot', () => world.lively && timers.every(EMERGENCY_EVERY_MS, raise));
+
+    return {
+        active,
+        raise,
+        end(issi, reason) {
+            if (!active.delete(issi)) throw new StationError('refused', `ISSI ${issi} has no active emergency`);
+            emit({ type: 'emergency.ended', issi, end: { at: Date.now(), reason } });
+        },
+    };
+}
