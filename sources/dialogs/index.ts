@@ -1,0 +1,2 @@
+export { useDialogs, type Confirmation, type Dialogs } from './dialogs';
+export { useSheetDraft } from './useSheetDraft';
