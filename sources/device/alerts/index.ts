@@ -1,0 +1,5 @@
+import type { AlertServices } from '@/alerts/services';
+
+export function createDeviceAlerts(): AlertServices {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { GlanceServices } from '@/glance/services';
+
+export function createDeviceGlance(): GlanceServices {
+    return {};
+}

@@ -1,0 +1,25 @@
+import { getRandomBytes } from 'expo-crypto';
+import { Linking } from 'react-native';
+import { v4 as uuid } from 'uuid';
+import type { Services } from '@/runtime/services';
+import { createDeviceAlerts } from './alerts';
+import { followAppState } from './appState';
+import { deviceFiles } from './files';
+import { createDeviceGlance } from './glance';
+import { deviceNetwork } from './network';
+import { deviceSecrets, deviceStorage } from './storage';
+
+export function createDeviceServices(): Services {
+    return {
+        network: deviceNetwork,
+        storage: deviceStorage,
+        secrets: deviceSecrets,
+        files: deviceFiles,
+        inForeground: followAppState(),
+        alerts: createDeviceAlerts(),
+        glance: createDeviceGlance(),
+        callsignSourceFor: (driver) => driver.callsigns,
+        newId: () => uuid({ random: getRandomBytes(16) }),
+        openSystemSettings: () => Linking.openSettings(),
+    };
+}
