@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function WatchStar(_props: { issi: number }): ReactNode {
+    return null;
+}

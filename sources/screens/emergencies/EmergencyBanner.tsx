@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function EmergencyBanner(): ReactNode {
+    return null;
+}

@@ -1,0 +1,3 @@
+import type { RouteTable } from '@/screens/frame/routeTable';
+
+export const healthRoutes = {} satisfies Partial<RouteTable>;

@@ -1,0 +1,3 @@
+import type { RouteTable } from '@/screens/frame/routeTable';
+
+export const integrationRoutes = {} satisfies Partial<RouteTable>;
