@@ -1,0 +1,3 @@
+import type { AlertServices } from '@/alerts/services';
+
+export const previewAlerts: AlertServices = {};

@@ -1,0 +1,3 @@
+import type { GlanceServices } from '@/glance/services';
+
+export const previewGlance: GlanceServices = {};

@@ -1,0 +1,3 @@
+import type { FlowServer } from '../flowServer';
+
+export function serveMaintenance(_server: FlowServer): void {}

@@ -1,0 +1,3 @@
+import type { TokenServer } from './tokenServer';
+
+export function serveInstruments(_server: TokenServer): void {}

@@ -1,0 +1,3 @@
+import type { TokenServer } from './tokenServer';
+
+export function serveMaintenance(_server: TokenServer): void {}
