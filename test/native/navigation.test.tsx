@@ -1,0 +1,42 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { pass, press, renderApp } from './renderApp';
+
+test('a phone goes from Welcome through the demo to a radio, and kicks it', async () => {
+    await renderApp();
+    await press('Try Demo Mode');
+    await press(/Radios online/);
+    await press(/2620001/);
+    await press('Kick');
+    expect(screen.getByText(/may register again/)).toBeTruthy();
+
+    await press('Kick');
+    await pass();
+    expect(screen.getByRole('button', { name: /2620002/ })).toBeTruthy();
+    expect(screen.queryByRole('button', { name: /2620001/ })).toBeNull();
+});
+
+test('a tablet has the sidebar in place of tabs, and a radio opens beside the list', async () => {
+    await renderApp({ kind: 'flowstation', width: 1180 });
+    expect(screen.queryByRole('tab')).toBeNull();
+
+    await press('Radios');
+    await press(/2620003/);
+    expect(screen.getByRole('button', { name: 'Send SDS' })).toBeTruthy();
+    expect(screen.getByRole('button', { name: /2620001/ })).toBeTruthy();
+});
+
+if (Platform.OS === 'android') {
+    test('the back button closes a sheet and leaves the screen', async () => {
+        const listen = jest.spyOn(BackHandler, 'addEventListener');
+        await renderApp({ kind: 'token' });
+        await press('Radios', 'tab');
+        await press(/2620001/);
+        await press('Send SDS');
+        expect(screen.getByLabelText('Message')).toBeTruthy();
+
+        await act(async () => listen.mock.lastCall[1]());
+        expect(screen.queryByLabelText('Message')).toBeNull();
+        expect(screen.getByRole('button', { name: 'Kick' })).toBeTruthy();
+    });
+}
