@@ -1,3 +1,8 @@
-import type { TokenServer } from './tokenServer';
+import { DONE, type TokenServer } from './tokenServer';
 
-export function serveMaintenance(_server: TokenServer): void {}
+export function serveMaintenance({ route, simulator: { maintenance } }: TokenServer): void {
+    route('POST /restart', () => {
+        maintenance.restart();
+        return DONE;
+    });
+}

@@ -1,1 +1,4 @@
-export type MaintenanceControl = object;
+export interface MaintenanceControl {
+    /** Resolves when the station has agreed, just before it goes down. `connection.restarts` follows it from there. */
+    restart(): Promise<void>;
+}

@@ -1,3 +1,5 @@
 import type { FlowServer } from '../flowServer';
 
-export function serveMaintenance(_server: FlowServer): void {}
+export function serveMaintenance({ command, simulator: { maintenance } }: FlowServer): void {
+    command('restart', maintenance.restart);
+}

@@ -1,7 +1,17 @@
 import type { ConfigControl } from '@/station/model/config';
 import type { MaintenanceControl } from '@/station/model/maintenance';
 import type { FlowWire } from '../frames';
+import { sendAndConfirm } from '../socketCommand';
 
-export function createMaintenance(_wire: FlowWire, _config: ConfigControl): MaintenanceControl {
-    return {};
+function stopService(wire: FlowWire, type: 'restart' | 'shutdown'): Promise<void> {
+    const announcement = `Service control: scheduling ${type}`;
+    return sendAndConfirm(
+        wire,
+        { type },
+        { watch: ({ confirm }) => wire.frames.on('log', ({ msg }) => msg.startsWith(announcement) && confirm()) },
+    );
+}
+
+export function createMaintenance(wire: FlowWire, _config: ConfigControl): MaintenanceControl {
+    return { restart: () => stopService(wire, 'restart') };
 }
