@@ -1,0 +1,107 @@
+import { minBy, noop } from 'es-toolkit';
+import { z } from 'zod';
+import type { Wire } from '@/station/link/wire';
+import type { Instant } from '@/station/model/identity';
+import { keepValue } from '@/storage/keptValue';
+import type { FlowFrame, flowFrames } from './frames';
+
+/** FlowStation writes its host's local time, never with a zone and often with no date. No result lies in the future. */
+export interface StationClock {
+    /** Reads `YYYY-MM-DD HH:MM:SS`. Gives null for anything else. */
+    fromStamp(stamp: string): Instant | null;
+    /** Dates entries whose `ts` is a time of day, by walking back across midnights. Give them oldest first. */
+    dateEntries<Entry extends { ts: string }>(oldestFirst: readonly Entry[]): (Entry & { at: Instant })[];
+    /** Calls back when times converted so far turn out to be wrong. */
+    onCorrected(listener: () => void): void;
+}
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+/** A line can arrive this late. A greater difference means that a clock was set. */
+const LATENESS_MS = 30_000;
+/** A time of day up to this far ahead is taken for a fast clock, not for yesterday. */
+const DRIFT_MS = 10 * MINUTE_MS;
+const LEAD_FORMAT = { version: 1, schema: z.number().nullable() };
+
+const withinDay = (ms: number): number => ((ms % DAY_MS) + DAY_MS) % DAY_MS;
+const timeOfDay = (ts: string): number => Date.parse(`1970-01-01T${ts}Z`);
+const phoneZone = (): number => -new Date().getTimezoneOffset() * MINUTE_MS;
+
+/** How far a wall clock that showed `ts` at that instant is ahead of UTC. Zones span over a day, so two may fit. */
+function leadOf(ts: string, at: Instant): number | undefined {
+    const lead = withinDay(timeOfDay(ts) - at);
+    const zones = [lead, lead - DAY_MS].filter((zone) => zone > -11.5 * HOUR_MS && zone < 14.5 * HOUR_MS);
+    return minBy(zones, (zone) => Math.abs(zone - phoneZone()));
+}
+
+/** Compares the log line of each happening with the time that the snapshot gives for it. */
+function leadFromLog({ log }: FlowFrame<'snapshot'>, happenings: { line: string; at: Instant }[]): number | undefined {
+    for (const { ts, msg } of [...log].reverse()) {
+        const happening = happenings.find(({ line }) => msg.startsWith(line));
+        if (happening) return leadOf(ts, happening.at);
+    }
+    return undefined;
+}
+
+function leadFromAges(snapshot: FlowFrame<'snapshot'>): number | undefined {
+    const ago = (seconds: number): Instant => Date.now() - seconds * 1000;
+    return leadFromLog(snapshot, [
+        ...snapshot.calls.map(({ call_id, call_type, started_secs_ago }) => ({
+            line: `${call_type === 'group' ? 'Group' : 'P2P'} call ${call_id} started`,
+            at: ago(started_secs_ago),
+        })),
+        ...snapshot.emergencies.map(({ issi, started_secs_ago }) => ({
+            line: `EMERGENCY raised by ISSI ${issi} `,
+            at: ago(started_secs_ago),
+        })),
+    ]);
+}
+
+/** Registrations are dated by the station's own clock, so they tell its zone but not its drift. */
+function zoneFromRegistrations(snapshot: FlowFrame<'snapshot'>): number | undefined {
+    const registrations = snapshot.ms.flatMap(({ issi, registered_at }) =>
+        registered_at === null ? [] : [{ line: `MS ${issi} registered`, at: registered_at * 1000 }],
+    );
+    return leadFromLog(snapshot, registrations.sort((a, b) => b.at - a.at).slice(0, 1));
+}
+
+/** Create it before anything else listens for frames, so that it has read each snapshot first. */
+export function createStationClock({ frames, records }: Wire<typeof flowFrames>): StationClock {
+    const remembered = keepValue(records, 'clock', LEAD_FORMAT, null);
+    const listeners: (() => void)[] = [];
+    let measured: number | undefined;
+    let zone: number | undefined;
+    const lead = (): number => measured ?? zone ?? remembered.getState() ?? phoneZone();
+
+    frames.on('snapshot', (snapshot) => {
+        measured = leadFromAges(snapshot) ?? measured;
+        zone = zoneFromRegistrations(snapshot) ?? zone;
+    });
+    frames.on('log', ({ ts }) => {
+        const sample = leadOf(ts, Date.now());
+        if (sample === undefined) return;
+        const wasWrong = Math.abs(sample - lead()) > LATENESS_MS;
+        if (wasWrong || measured === undefined) remembered.update(() => sample).catch(noop);
+        // The line that was quickest to arrive gives the greatest lead.
+        measured = wasWrong ? sample : Math.max(sample, measured ?? sample);
+        if (wasWrong) listeners.forEach((listener) => listener());
+    });
+
+    return {
+        fromStamp(stamp) {
+            const wallTime = Date.parse(`${stamp.replace(' ', 'T')}Z`);
+            return Number.isNaN(wallTime) ? null : Math.min(wallTime - lead(), Date.now());
+        },
+        dateEntries(oldestFirst) {
+            let at = Date.now();
+            const newestFirst = [...oldestFirst].reverse().map((entry) => {
+                const before = withinDay(at + lead() + DRIFT_MS - timeOfDay(entry.ts)) - DRIFT_MS;
+                if (before > 0) at -= before;
+                return { ...entry, at };
+            });
+            return newestFirst.reverse();
+        },
+        onCorrected: (listener) => void listeners.push(listener),
+    };
+}
