@@ -6,6 +6,8 @@ export interface Audience {
     size(): number;
     send(frame: unknown): void;
     sendText(text: string): void;
+    /** To one client, in line with the events: a silenced client gets nothing. */
+    sendTo(client: Client, frame: unknown): void;
     addToSnapshot(fields: () => object): void;
     snapshot(): object;
     admit(client: Client, received: (text: string) => void): ClientListener;
@@ -25,6 +27,7 @@ export function createAudience({ power }: Simulator): Audience {
         size: () => connected.size,
         send: (frame) => subscribed.size > 0 && sendText(JSON.stringify(frame)),
         sendText,
+        sendTo: (client, frame) => subscribed.has(client) && client.send(JSON.stringify(frame)),
         addToSnapshot: (fields) => snapshotParts.push(fields),
         snapshot: () => Object.assign({}, ...snapshotParts.map((fields) => fields())),
         silence: () => subscribed.clear(),

@@ -31,7 +31,12 @@ function peerFields({ kind, peer, slots: [own, other] }: Call): object {
     };
 }
 
-export function serveCalls({ audience, simulator: { calls, events, power } }: FlowServer): void {
+function summaryOf({ kind, caller, talkgroup, peer }: Call, number: number): string {
+    const [label, target] = kind === 'group' ? ['Group', `GSSI ${talkgroup}`] : ['P2P', peer];
+    return `${label} call ${number} started: ${caller} -> ${target}`;
+}
+
+export function serveCalls({ audience, journal, simulator: { calls, events, power } }: FlowServer): void {
     const numbers = new Map<string, number>();
     let next = FIRST_CALL_NUMBER;
 
@@ -52,6 +57,7 @@ export function serveCalls({ audience, simulator: { calls, events, power } }: Fl
             numbers.set(call.id, next);
             const parties = call.kind === 'group' ? { gssi: call.talkgroup } : peerFields(call);
             audience.send({ call_id: next, ...sharedFields(call), ...parties, last_heard, type: 'call_started' });
+            journal.summarise('INFO', summaryOf(call, next));
             next = (next % LAST_CALL_NUMBER) + 1;
         }
         if (call.speaker === null) return;

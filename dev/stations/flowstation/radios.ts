@@ -64,6 +64,8 @@ function reportRadios(server: FlowServer): void {
         const { issi } = radio;
         if (!announced.has(issi)) {
             announced.add(issi);
+            const isNew = secondsSince(radio.registeredAt ?? 0) === 0;
+            if (isNew) server.journal.summarise('INFO', `MS ${issi} registered`);
             audience.send({ issi, type: 'ms_registered' });
             audience.send({ issi, mode: radio.energySaving ? 1 : 0, type: 'ms_energy_saving' });
         }

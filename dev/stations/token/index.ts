@@ -86,9 +86,10 @@ export function createTokenStandIn({ clockErrorMs = 0, ...options }: TokenStandI
         upgrade(request) {
             if (!isAdmitted(request)) return unauthorized();
             return (client) => {
-                const reply = (type: string, data: object): void => client.send(JSON.stringify({ type, data }));
-                reply('snapshot', audience.snapshot());
-                return audience.admit(client, (text) => ping.safeParse(parseJson(text)).success && reply('pong', {}));
+                client.send(JSON.stringify({ type: 'snapshot', data: audience.snapshot() }));
+                return audience.admit(client, (text) => {
+                    if (ping.safeParse(parseJson(text)).success) audience.sendTo(client, { type: 'pong', data: {} });
+                });
             };
         },
     };

@@ -17,6 +17,7 @@ import { createRadioControl } from './radioControl';
 import { followSelectedTalkgroups, radiosOf, translateRadioFrames } from './radioFeed';
 import { recognise } from './recognise';
 import { createSession, type FlowSession } from './session';
+import { createStationClock } from './stationClock';
 import { translateStatusFrames } from './statusFeed';
 import { createTraffic } from './traffic';
 import { createWhitelist } from './whitelist';
@@ -31,7 +32,7 @@ function openWire(setup: DriverSetup, session: FlowSession): FlowWire {
             return { url: `${originOf(setup.access().address, 'ws')}/ws`, headers: session.headers() };
         },
     });
-    return { ...wire, identity: () => identity };
+    return { ...wire, identity: () => identity, clock: createStationClock(wire) };
 }
 
 function translateSnapshots(wire: FlowWire): void {

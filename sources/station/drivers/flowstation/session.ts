@@ -17,18 +17,32 @@ interface Login {
     cookie: string | null;
     underWay: Promise<void> | null;
     refused: boolean;
+    /** When each login that got no answer was sent. The station may have counted every one as a failure. */
+    unconfirmed: number[];
+}
+
+const SAFE_FAILURES = 4;
+const FAILURES_LAPSE_MS = 30 * 60_000;
+
+/** Holds back a login that could be the fifth failure, until the station has forgotten the others. */
+function countAttempt(login: Login): void {
+    if (login.unconfirmed.every((at) => performance.now() - at > FAILURES_LAPSE_MS)) login.unconfirmed = [];
+    if (login.unconfirmed.length >= SAFE_FAILURES) throw new StationError('noAnswer');
+    login.unconfirmed.push(performance.now());
 }
 
 async function logIn(http: Http, login: Login): Promise<void> {
     const { address, credentials } = login.access;
     // Five failures lock the operator out, so a refused password is never sent again unasked.
     if (credentials.method !== 'login' || login.refused) throw new StationError('loginRejected');
+    countAttempt(login);
 
     // A form, because the station does not decode the escapes in a JSON password.
     const form = new URLSearchParams({ user: credentials.username, password: credentials.password });
     const body = { text: form.toString(), type: 'application/x-www-form-urlencoded' };
     const reply = await http(address, { method: 'POST', path: '/api/login', body });
 
+    login.unconfirmed = [];
     if (reply.status === 429) throw new StationError('lockedOut', /(\d+)s/.exec(reply.text)?.[1]);
     login.refused = reply.status === 401;
     login.cookie = /fs_session=\w+/.exec(reply.header('set-cookie'))?.[0] ?? null;
@@ -45,7 +59,7 @@ export function createSession(http: Http, access: () => Access): FlowSession {
 
     function currentLogin(): Login {
         if (!known || !isEqual(known.access, access())) {
-            known = { access: access(), cookie: null, underWay: null, refused: false };
+            known = { access: access(), cookie: null, underWay: null, refused: false, unconfirmed: [] };
         }
         return known;
     }
@@ -78,7 +92,7 @@ export function createSession(http: Http, access: () => Access): FlowSession {
         send,
         headers: () => cookieHeader(currentLogin()),
         forgetRefusal() {
-            currentLogin().refused = false;
+            Object.assign(currentLogin(), { refused: false, unconfirmed: [] });
         },
     };
 }

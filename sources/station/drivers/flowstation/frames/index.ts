@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { usableEntries } from '@/station/link/decoding';
 import type { Wire } from '@/station/link/wire';
 import type { FlowIdentity } from '../identity';
+import type { StationClock } from '../stationClock';
 import { callFrames, wireCall } from './callFrames';
 import { emergencyFrames, wireEmergency } from './emergencyFrames';
 import { integrationFrames } from './integrationFrames';
@@ -33,4 +34,5 @@ export type FlowFrame<Type extends keyof typeof flowFrames> = z.output<(typeof f
 export interface FlowWire extends Wire<typeof flowFrames> {
     /** Read anew before each connection, and null until the first. */
     identity(): FlowIdentity | null;
+    clock: StationClock;
 }
