@@ -4,7 +4,7 @@ import type { WifiControl } from '@/station/model/wifi';
 import type { FlowWire } from '../frames';
 
 export function createIntegrations(_wire: FlowWire, _config: ConfigControl): IntegrationControl {
-    return {};
+    return { emergencyCover: async () => 'noBot' };
 }
 
 export function createWifi(_wire: FlowWire): WifiControl {

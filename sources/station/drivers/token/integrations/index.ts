@@ -3,7 +3,7 @@ import type { WifiControl } from '@/station/model/wifi';
 import type { TokenWire } from '../frames';
 
 export function createIntegrations(_wire: TokenWire): IntegrationControl {
-    return {};
+    return { emergencyCover: async () => 'noBot' };
 }
 
 export function createWifi(_wire: TokenWire): WifiControl {
