@@ -1,7 +1,13 @@
 import type { StationCore } from '@/station/core';
+import { remember, type CopyReason } from './history';
+import { openShelf } from './shelf';
 
-export type ConfigLibrary = object;
+export interface ConfigLibrary {
+    /** Puts the station's present config in the history. Await it before any write that touches the file. */
+    keepCopy(reason: CopyReason): Promise<void>;
+}
 
-export function keepConfigs(_core: StationCore): ConfigLibrary {
-    return {};
+export function keepConfigs({ driver, records, newId }: StationCore): ConfigLibrary {
+    const history = openShelf(records.folder('configHistory'), newId);
+    return { keepCopy: async (reason) => remember(history, reason, await driver.config.read()) };
 }
