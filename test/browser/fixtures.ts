@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { serve } from '../../dev/stations/serve';
 import { createStandIn } from '../support/standIns';
-import { createOperator } from './operator';
+import { createOperator } from '../../dev/preview/operator';
 
 export { NETWORK_KINDS } from '../support/standIns';
 export { expect };
