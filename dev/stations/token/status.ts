@@ -3,7 +3,7 @@ import { SCHEMA_VERSION } from './config';
 import type { TokenServer } from './tokenServer';
 
 export function serveStatus({ audience, publish, route, simulator, stamp }: TokenServer): void {
-    const { events, status } = simulator;
+    const { events, instruments, status } = simulator;
 
     function wireHealth(): object {
         const { health, brew, carriers } = status.current();
@@ -11,6 +11,7 @@ export function serveStatus({ audience, publish, route, simulator, stamp }: Toke
         return {
             ...Object.fromEntries(areas.map(([area, { level }]) => [area, level])),
             details: Object.fromEntries(areas.map(([area, { detail }]) => [area, detail])),
+            ...instruments.readBoard(),
             secondaryCarrier: carriers.length > 1,
             brewLinked: brew === 'linked',
             brewConfigured: brew !== 'notConfigured',

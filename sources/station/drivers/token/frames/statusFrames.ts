@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { orNull, usableEntries } from '@/station/link/decoding';
+import { figure, sensorList } from '@/station/link/measurements';
 import { HEALTH_LEVELS } from '@/station/model/status';
 
 const level = orNull(z.enum(HEALTH_LEVELS));
+const gains = usableEntries(z.object({ stage: z.string(), db: z.number() })).catch([]);
 
 const health = z.object({
     core: level,
@@ -13,6 +15,15 @@ const health = z.object({
     brewLinked: orNull(z.boolean()),
     brewConfigured: z.boolean().catch(true),
     uptimeS: orNull(z.number().min(0).max(1e9)),
+    secondaryCarrier: orNull(z.boolean()),
+    voltageV: figure,
+    currentA: figure,
+    powerW: figure,
+    cpuTempC: figure,
+    sdrTempC: figure,
+    sensors: sensorList,
+    txGains: gains,
+    rxGains: gains,
 });
 
 export const statusFrames = { health };

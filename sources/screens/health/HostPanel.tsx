@@ -1,0 +1,57 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { AppText } from '@/components/AppText';
+import { PanelRow } from '@/components/PanelRow';
+import { PanelSection } from '@/components/PanelSection';
+import { QueryView } from '@/screens/shared/QueryView';
+import type { StationDetails } from '@/station/model/instruments';
+import { hasFault } from '@/station/model/stationError';
+import { words } from '@/text';
+import { formatMoment, formatReading, formatSpan, joinParts } from '@/text/format';
+
+const labels = words.instruments.health.host;
+const { unknown } = words.common;
+
+function describeCpu({ cpuModel, cpuCores }: StationDetails): string {
+    return joinParts(cpuModel, cpuCores ? labels.cores(cpuCores) : null) || unknown;
+}
+
+function describeMemory({ memoryUsedMb, memoryTotalMb }: StationDetails): string {
+    return memoryTotalMb ? labels.memoryUse(formatReading(memoryUsedMb, 0), formatReading(memoryTotalMb, 0)) : unknown;
+}
+
+export function HostPanel({ query }: { query: UseQueryResult<StationDetails> }): ReactNode {
+    if (hasFault(query.error, 'unsupported')) {
+        return (
+            <PanelSection padded title={labels.title}>
+                <AppText variant="detail" ink="secondary">
+                    {labels.unsupported}
+                </AppText>
+            </PanelSection>
+        );
+    }
+
+    return (
+        <QueryView query={query}>
+            {(host) => (
+                <PanelSection title={labels.title} footer={labels.readAt(formatMoment(query.dataUpdatedAt))}>
+                    <PanelRow title={labels.name} value={host.hostname ?? unknown} />
+                    <PanelRow title={labels.os} value={host.os ?? unknown} />
+                    <PanelRow title={labels.sdr} value={host.sdr ?? unknown} />
+                    <PanelRow title={labels.cpu} value={describeCpu(host)} />
+                    <PanelRow
+                        mono
+                        title={labels.load}
+                        value={formatReading(host.cpuLoadPct, 0, words.instruments.units.percent)}
+                    />
+                    <PanelRow mono title={labels.memory} value={describeMemory(host)} />
+                    <PanelRow
+                        mono
+                        title={labels.uptime}
+                        value={host.hostUptimeS ? formatSpan(host.hostUptimeS * 1000) : unknown}
+                    />
+                </PanelSection>
+            )}
+        </QueryView>
+    );
+}
