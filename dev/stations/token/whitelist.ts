@@ -1,3 +1,15 @@
-import type { TokenServer } from './tokenServer';
+import { z } from 'zod';
+import { ascendingSet } from '@/station/link/decoding';
+import { identitySchema } from '@/station/model/identity';
+import { json } from '../standIn';
+import { DONE, type TokenServer } from './tokenServer';
 
-export function serveWhitelist(_server: TokenServer): void {}
+const setting = z.object({ entries: z.array(identitySchema).transform(ascendingSet), enforced: z.boolean() });
+
+export function serveWhitelist({ route, simulator: { whitelist } }: TokenServer): void {
+    route('GET /whitelist', () => json(whitelist.current()));
+    route('PUT /whitelist', ({ read }) => {
+        whitelist.set(read(setting));
+        return DONE;
+    });
+}

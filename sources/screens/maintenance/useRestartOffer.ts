@@ -1,11 +1,10 @@
-import { compact } from 'es-toolkit';
 import { useDialogs } from '@/dialogs';
 import { describeError } from '@/hooks/describeError';
 import { useConnection } from '@/hooks/useConnection';
 import { words } from '@/text';
-import { describeCutCalls } from './describeCutCalls';
+import { useOutageConfirm } from './useOutageConfirm';
 
-const labels = words.maintenance.restart;
+const { title, message, action, later } = words.maintenance.restart;
 
 /**
  * Gives a function that asks whether to restart, and resolves with the answer. The restart is then followed in every
@@ -13,17 +12,13 @@ const labels = words.maintenance.restart;
  */
 export function useRestartOffer(): (reason?: string) => Promise<boolean> {
     const dialogs = useDialogs();
-    const connection = useConnection();
+    const { restarts } = useConnection();
+    const confirm = useOutageConfirm();
 
     return async (reason) => {
-        const confirmed = await dialogs.confirm({
-            title: labels.title,
-            message: compact([reason, labels.message, describeCutCalls(connection)]).join('\n\n'),
-            action: labels.action,
-            cancel: reason && labels.later,
-            destructive: true,
-        });
-        if (confirmed) connection.restarts.restart().catch((error) => dialogs.toast(describeError(error), 'danger'));
+        const question = reason ? { message: `${reason} ${message}`, cancel: later } : { message };
+        const confirmed = await confirm({ title, action, ...question });
+        if (confirmed) restarts.restart().catch((error) => dialogs.toast(describeError(error), 'danger'));
         return confirmed;
     };
 }

@@ -2,10 +2,9 @@ import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { StationCore } from '@/station/core';
 import type { Instant } from '@/station/model/identity';
+import { isOnline } from '@/station/model/link';
 import type { StationStatus } from '@/station/model/status';
 import type { Readable } from '@/storage/readable';
-
-export type RestartCause = 'restart' | 'update' | 'carrierOn' | 'carrierOff';
 
 export type RestartOutcome =
     | 'done'
@@ -16,30 +15,28 @@ export type RestartOutcome =
     | 'onFallback';
 
 export interface FollowedRestart {
-    cause: RestartCause;
+    cause: 'restart' | 'update' | 'carrierOn' | 'carrierOff';
     stage: 'asking' | 'stopping' | 'down' | 'back';
     /** Null while it is under way. A station that comes back late still replaces `timedOut`. */
     outcome: RestartOutcome | null;
 }
 
-export interface RestartOrder {
-    cause: RestartCause;
-    /** Resolves when the station has agreed to restart. */
-    ask(): Promise<void>;
-    /** For a restart that was set in motion earlier. */
-    askedAt?: Instant;
+interface RestartOrder extends Pick<FollowedRestart, 'cause'> {
     isApplied?(status: StationStatus): boolean;
 }
 
 export interface RestartFollower {
     current: Readable<FollowedRestart | null>;
-    /** Rejects if the station does not agree. Gives null when the restart is no longer followed. */
-    follow(order: RestartOrder): Promise<RestartOutcome | null>;
+    /** Settles as `ask` does, and follows the restart if the station agreed to it. */
+    request(order: RestartOrder, ask: () => Promise<void>): Promise<void>;
+    /** For a restart that is already in motion. */
+    follow(order: RestartOrder, askedAt: Instant, stage: 'stopping' | 'down'): void;
     dismiss(): void;
 }
 
 const GIVE_UP_AFTER_MS = 120_000;
 const KNOCK_EVERY_MS = 1000;
+const GOOD_NEWS_LASTS_MS = 15_000;
 
 function judge(status: StationStatus, { isApplied }: RestartOrder): RestartOutcome {
     if (status.fallback) return 'onFallback';
@@ -48,67 +45,63 @@ function judge(status: StationStatus, { isApplied }: RestartOrder): RestartOutco
 
 export function createRestartFollower({ driver: { link }, live, lifetime }: StationCore): RestartFollower {
     const current = createStore<FollowedRestart | null>(() => null);
-    let stopWatching = noop;
-    lifetime.addEventListener('abort', () => stopWatching());
+    const change = (changed: Partial<FollowedRestart>): void =>
+        current.setState((restart) => restart && { ...restart, ...changed }, true);
+    let cleanUp = noop;
 
-    function watch(order: RestartOrder, askedAt: Instant, settle: (outcome: RestartOutcome | null) => void): void {
-        const change = (changed: Partial<FollowedRestart>): void =>
-            current.setState((restart) => restart && { ...restart, ...changed }, true);
+    function replace(restart: FollowedRestart | null): void {
+        cleanUp();
+        current.setState(restart, true);
+    }
 
-        function look(): void {
-            const { stage } = current.getState() ?? {};
-            if (link.status.getState().phase !== 'online')
-                return stage === 'down' ? undefined : change({ stage: 'down' });
+    const dismiss = (): void => replace(null);
 
-            // The link also drops for other reasons, so the station's own uptime counts where it is known.
-            const status = live.status.getState();
-            const startedAt = status.health?.startedAt;
-            const hasRestarted = stage === 'down' && (!startedAt || startedAt >= askedAt);
-            if (!hasRestarted) return change({ stage: 'stopping' });
+    function finish(order: RestartOrder): void {
+        const outcome = judge(live.status.getState(), order);
+        replace({ cause: order.cause, stage: 'back', outcome });
+        if (outcome !== 'done') return;
+        const timer = setTimeout(dismiss, GOOD_NEWS_LASTS_MS);
+        cleanUp = () => clearTimeout(timer);
+    }
 
-            const outcome = judge(status, order);
-            change({ stage: 'back', outcome });
-            settle(outcome);
-            stopWatching();
-        }
+    function look(order: RestartOrder, askedAt: Instant): void {
+        if (!isOnline(link)) return change({ stage: 'down' });
+        // The link also drops for other reasons, so the station's own uptime counts where it is known.
+        const startedAt = live.status.getState().health?.startedAt ?? askedAt;
+        if (current.getState()?.stage === 'down' && startedAt >= askedAt) finish(order);
+        else change({ stage: 'stopping' });
+    }
 
+    const follow: RestartFollower['follow'] = (order, askedAt, stage) => {
+        replace({ cause: order.cause, stage, outcome: null });
         // Cuts the backoff short, but leaves a link alone that was closed on purpose.
         const knocking = setInterval(() => link.status.getState().retryAt !== null && link.open(), KNOCK_EVERY_MS);
         const deadline = setTimeout(() => {
             clearInterval(knocking);
             change({ outcome: 'timedOut' });
-            settle('timedOut');
         }, GIVE_UP_AFTER_MS);
-        const unsubscribe = link.status.subscribe(look);
+        const unsubscribe = link.status.subscribe((now, before) => now.phase !== before.phase && look(order, askedAt));
 
-        stopWatching = () => {
+        cleanUp = () => {
             clearInterval(knocking);
             clearTimeout(deadline);
             unsubscribe();
-            settle(null);
         };
-        look();
-    }
+        look(order, askedAt);
+    };
 
-    function dismiss(): void {
-        stopWatching();
-        current.setState(null, true);
-    }
-
-    async function follow(order: RestartOrder): Promise<RestartOutcome | null> {
-        const { cause, ask, askedAt = Date.now() } = order;
-        const asking: FollowedRestart = { cause, stage: 'asking', outcome: null };
-        const isWanted = (): boolean => current.getState() === asking && !lifetime.aborted;
-        stopWatching();
-        current.setState(asking, true);
+    async function request(order: RestartOrder, ask: () => Promise<void>): Promise<void> {
+        const askedAt = Date.now();
+        const asking: FollowedRestart = { cause: order.cause, stage: 'asking', outcome: null };
+        replace(asking);
         try {
             await ask();
-        } catch (error) {
-            if (isWanted()) dismiss();
-            throw error;
+            if (!lifetime.aborted) follow(order, askedAt, 'stopping');
+        } finally {
+            if (current.getState() === asking) dismiss();
         }
-        return isWanted() ? new Promise((settle) => watch(order, askedAt, settle)) : null;
     }
 
-    return { current, follow, dismiss };
+    lifetime.addEventListener('abort', dismiss);
+    return { current, request, follow, dismiss };
 }

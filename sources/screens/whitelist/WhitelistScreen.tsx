@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '@/components/AppText';
+import { BlankSlate } from '@/components/BlankSlate';
+import { Column } from '@/components/Flex';
+import { PageList } from '@/components/PageList';
+import { PageBar, PageScroll } from '@/components/PageScroll';
+import { SplitPane } from '@/components/SplitPane';
+import { usePaneLayout } from '@/components/usePaneLayout';
+import { ScreenFrame } from '@/screens/frame/ScreenFrame';
+import { QueryView } from '@/screens/shared/QueryView';
+import type { Issi } from '@/station/model/identity';
+import type { Whitelist } from '@/station/model/whitelist';
+import { words } from '@/text';
+import { space } from '@/theme/metrics';
+import { AddPanel } from './AddPanel';
+import { EnforcementPanel } from './EnforcementPanel';
+import { EntryRow } from './EntryRow';
+import { useWhitelist } from './useWhitelist';
+
+const labels = words.whitelist;
+const renderRow = (issi: Issi): ReactNode => <EntryRow issi={issi} />;
+
+function WhitelistPanes({ whitelist }: { whitelist: Whitelist }): ReactNode {
+    const { isRoomy } = usePaneLayout();
+    const { entries } = whitelist;
+    const controls = (
+        <Column gap="lg">
+            <EnforcementPanel whitelist={whitelist} />
+            <AddPanel listed={entries} />
+        </Column>
+    );
+    const header = (
+        <PageBar>
+            {!isRoomy && controls}
+            {entries.length > 0 && (
+                <AppText role="heading" aria-level={2} variant="section" ink="secondary" style={styles.count(isRoomy)}>
+                    {labels.listed(entries.length)}
+                </AppText>
+            )}
+        </PageBar>
+    );
+
+    return (
+        <SplitPane
+            list={
+                <PageList
+                    items={entries}
+                    keyOf={String}
+                    renderRow={renderRow}
+                    ListHeaderComponent={header}
+                    ListEmptyComponent={
+                        <BlankSlate icon="shield-outline" title={labels.emptyTitle} body={labels.emptyBody} />
+                    }
+                />
+            }
+            detail={isRoomy && <PageScroll>{controls}</PageScroll>}
+        />
+    );
+}
+
+export function WhitelistScreen(): ReactNode {
+    const query = useWhitelist();
+    return (
+        <ScreenFrame wide>
+            <QueryView query={query}>{(whitelist) => <WhitelistPanes whitelist={whitelist} />}</QueryView>
+        </ScreenFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    count: (isFirst: boolean) => ({ paddingHorizontal: space.lg, paddingTop: isFirst ? 0 : space.md }),
+});
