@@ -18,12 +18,14 @@ const MAST = { lat: 50.2317, lon: 8.4572 };
 export function simulateEmergencies(world: World, radios: SimulatedRadios): SimulatedEmergencies {
     const { emit, power, random, timers } = world;
     const active = new Map<Issi, Emergency>();
+    let raised = 0;
     const near = (degrees: number): number => round(degrees + random.noise(0.02), 5);
 
     function raise(issi = random.pick([...radios.registered.keys()].filter((calm) => !active.has(calm)))): void {
         if (issi === undefined || active.has(issi)) return;
         const at = Date.now();
-        const emergency = { issi, at, position: { lat: near(MAST.lat), lon: near(MAST.lon), at } };
+        const position = { lat: near(MAST.lat), lon: near(MAST.lon), at };
+        const emergency = { issi, ref: `emergency-${++raised}`, at, position, call: null, end: null };
         active.set(issi, emergency);
         emit({ type: 'emergency', emergency });
     }

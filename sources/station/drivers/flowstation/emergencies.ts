@@ -3,7 +3,7 @@ import type { FlowFrame, FlowWire } from './frames';
 import { sendAndConfirm } from './socketCommand';
 
 export function toEmergency({ issi, started_secs_ago }: FlowFrame<'emergency_added'>): Emergency {
-    return { issi, at: Date.now() - started_secs_ago * 1000, position: null };
+    return { issi, at: Date.now() - started_secs_ago * 1000, ref: null, position: null, call: null, end: null };
 }
 
 export function createEmergencies(wire: FlowWire): EmergencyControl {

@@ -5,7 +5,14 @@ import type { TokenFrame, TokenWire } from './frames';
 
 function toEmergency({ issi, at: raisedAt, lat, lon }: TokenFrame<'emergency'>, wire: TokenWire): Emergency {
     const at = raisedAt === null ? Date.now() : wire.toPhoneTime(raisedAt);
-    return { issi, at, position: lat === null || lon === null ? null : { lat, lon, at } };
+    return {
+        issi,
+        ref: null,
+        call: null,
+        end: null,
+        at,
+        position: lat === null || lon === null ? null : { lat, lon, at },
+    };
 }
 
 function activeIn({ emergencies }: TokenFrame<'snapshot'>): TokenFrame<'emergency'>[] {
