@@ -1,7 +1,7 @@
 import { DONE, refusal, type TokenServer } from './tokenServer';
 
 interface WireEmergency {
-    id: string;
+    id: string | null;
     issi: number;
     at: string;
     lat?: number;
@@ -9,21 +9,24 @@ interface WireEmergency {
     state: 'active' | 'cleared';
 }
 
+const CLEARED_KEPT = 50;
+
 export function serveEmergencies({ audience, publish, route, simulator, stamp }: TokenServer): void {
     const { emergencies, events, power } = simulator;
     const active = new Map<number, WireEmergency>();
-    let raised = 0;
+    const cleared: object[] = [];
 
-    audience.addToSnapshot(() => ({ emergencies: [...active.values()] }));
+    audience.addToSnapshot(() => ({ emergencies: [...cleared, ...active.values()] }));
 
-    events.on('emergency', ({ emergency: { issi, at, position } }) => {
-        const id = `emergency-${++raised}`;
-        active.set(issi, { id, issi, at: stamp(at), lat: position?.lat, lon: position?.lon, state: 'active' });
+    events.on('emergency', ({ emergency: { issi, ref, at, position } }) => {
+        active.set(issi, { id: ref, issi, at: stamp(at), lat: position?.lat, lon: position?.lon, state: 'active' });
         publish('emergency', active.get(issi));
     });
-    events.on('emergency.ended', ({ issi }) => {
-        publish('emergency', { ...active.get(issi), state: 'cleared' });
+    events.on('emergency.ended', ({ issi, end }) => {
+        const ended = { ...active.get(issi), state: 'cleared', clearedAt: stamp(end.at), reason: end.reason };
         active.delete(issi);
+        if (cleared.push(ended) > CLEARED_KEPT) cleared.shift();
+        publish('emergency', ended);
     });
     power.on('halt', () => active.clear());
 

@@ -1,4 +1,4 @@
-import type { Emergency } from '@/station/model/emergency';
+import { sourceOf, type Emergency } from '@/station/model/emergency';
 import type { Instant } from '@/station/model/identity';
 import type { Incident, IncidentEnd } from './incident';
 
@@ -25,7 +25,7 @@ function clockJump(incident: Incident, { clockLead }: Episode): number {
 }
 
 export function hasSameSource(a: Source, b: Source): boolean {
-    return a.issi === b.issi && (a.call === null) === (b.call === null);
+    return sourceOf(a) === sourceOf(b);
 }
 
 /** Whether this is the incident's latest episode, told again. Times decide only where the station's marks cannot. */
@@ -35,7 +35,7 @@ export function isRetold(incident: Incident, episode: Episode): boolean {
     const startsAlike = [0, clockJump(incident, episode)].some((jump) => isSameMoment(latest.at + jump, episode.at));
 
     if (end) return episode.end !== null && !end.ref && (startsAlike || isSameMoment(end.at, episode.end.at));
-    const isEndWithoutStart = episode.end !== null && episode.ref === null;
+    const isEndWithoutStart = episode.ref === null && episode.end?.at === episode.at;
     return startsAlike || isEndWithoutStart || (episode.isLive && !episode.end);
 }
 
@@ -51,6 +51,7 @@ export function isEarlier(incident: Incident, { end }: Episode): boolean {
     return end !== null && end.at < incident.latest.at;
 }
 
-export function isEarlierPart(incident: Incident, episode: Episode): boolean {
-    return isEarlier(incident, episode) && episode.at >= incident.at - SAME_MOMENT_MS;
+export function isWithin(incident: Incident, episode: Episode): boolean {
+    const until = incident.end?.at ?? incident.latest.at;
+    return hasSameSource(incident, episode) && episode.at > incident.at - SAME_MOMENT_MS && episode.at <= until;
 }

@@ -1,5 +1,6 @@
-import { compact, partition, takeRight, union } from 'es-toolkit';
-import { hasSameSource, isEarlier, isEarlierPart, isRepeat, isRetold, type Episode, type Source } from './episode';
+import { compact, partition, takeRight } from 'es-toolkit';
+import { sourceOf } from '@/station/model/emergency';
+import { hasSameSource, isEarlier, isRepeat, isRetold, isWithin, type Episode, type Source } from './episode';
 import { isActive, type Incident, type IncidentEnd } from './incident';
 
 /** Everything known about a station's emergencies. Each change is a pure function, so it can be made again. */
@@ -13,12 +14,13 @@ export interface Ledger {
 export const MAX_INCIDENTS = 1000;
 const MAX_MARKS = 1000;
 
-function marksOf(issi: Incident['issi'], ...refs: (string | null | undefined)[]): string[] {
-    return compact(refs).map((ref) => `${issi} ${ref}`);
+function marksOf(source: Source, ref: string | null, end: IncidentEnd | null): string[] {
+    return compact([ref && `${sourceOf(source)} from ${ref}`, end?.ref && `${sourceOf(source)} until ${end.ref}`]);
 }
 
 function withMarks(ledger: Ledger, marks: string[]): Ledger {
-    return { ...ledger, marks: takeRight(union(ledger.marks, marks), MAX_MARKS) };
+    const fresh = marks.filter((mark) => !ledger.marks.includes(mark));
+    return fresh.length === 0 ? ledger : { ...ledger, marks: takeRight([...ledger.marks, ...fresh], MAX_MARKS) };
 }
 
 function latestFrom({ incidents }: Ledger, source: Source): Incident | undefined {
@@ -68,25 +70,31 @@ function repeat(incident: Incident, { ref, at, end, position, clockLead }: Episo
     };
 }
 
-function place(ledger: Ledger, episode: Episode, isKnown: boolean): Ledger {
+function place(ledger: Ledger, episode: Episode): Ledger {
     const last = latestFrom(ledger, episode);
     const amendLast = (change: Partial<Incident>): Ledger => amend(ledger, (each) => each === last, change);
 
-    if (isKnown && (episode.ref === null || episode.ref !== last?.latest.ref)) return ledger;
     if (last && isRetold(last, episode)) return amendLast(retell(last, episode));
-    if (last && isEarlierPart(last, episode)) return ledger;
-    if (last && isEarlier(last, episode)) return { ...ledger, incidents: [...withRoom(ledger), toIncident(episode)] };
+    if (last && isEarlier(last, episode)) {
+        const isOnRecord = ledger.incidents.some((incident) => isWithin(incident, episode));
+        return isOnRecord ? ledger : { ...ledger, incidents: [...withRoom(ledger), toIncident(episode)] };
+    }
     if (last && isRepeat(last, episode)) return amendLast(repeat(last, episode));
 
     const before = amendLast({ end: last?.end ?? { at: episode.at, reason: 'unseen' } });
     return { ...ledger, incidents: [toIncident(episode), ...withRoom(before)] };
 }
 
+function revisit(ledger: Ledger, episode: Episode): Ledger {
+    const known = ledger.incidents.find((each) => hasSameSource(each, episode) && each.latest.ref === episode.ref);
+    return known && episode.ref ? amend(ledger, (each) => each === known, retell(known, episode)) : ledger;
+}
+
 export function noteEpisode(ledger: Ledger, episode: Episode): Ledger {
-    const marks = marksOf(episode.issi, episode.ref, episode.end?.ref);
-    const isActiveNow = !episode.isLive && !episode.end;
-    const isKnown = !isActiveNow && marks.some((mark) => ledger.marks.includes(mark));
-    return withMarks(place(ledger, episode, isKnown), marks);
+    const marks = marksOf(episode, episode.ref, episode.end);
+    const isListedAsActive = !episode.isLive && !episode.end;
+    const isDealtWith = !isListedAsActive && marks.some((mark) => ledger.marks.includes(mark));
+    return withMarks(isDealtWith ? revisit(ledger, episode) : place(ledger, episode), marks);
 }
 
 export function noteEnd(ledger: Ledger, source: Source, told: IncidentEnd, clockLead: number): Ledger {
@@ -94,7 +102,7 @@ export function noteEnd(ledger: Ledger, source: Source, told: IncidentEnd, clock
     if (!last || (last.end && last.end.reason !== 'unknown' && last.end.reason !== 'clearedHere')) return ledger;
     const isAcknowledged = last.isAcknowledged || told.reason === 'clearedHere';
     const ended = amend(ledger, (each) => each === last, { end: betterEnd(last.end, told), isAcknowledged, clockLead });
-    return withMarks(ended, marksOf(source.issi, told.ref));
+    return withMarks(ended, marksOf(source, null, told));
 }
 
 /** Takes a snapshot's episodes, and ends whatever it no longer lists as active. */

@@ -36,3 +36,8 @@ export interface EmergencyControl {
     /** Raises one now. Only a simulated station has this. */
     simulate?(): Promise<void>;
 }
+
+/** Where an emergency comes from. A radio's alarms and its calls are told apart, since it can have both at once. */
+export function sourceOf({ issi, call }: { issi: Issi | null; call: Emergency['call'] }): string {
+    return `${issi} ${call ? 'call' : 'alarm'}`;
+}

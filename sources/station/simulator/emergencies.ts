@@ -18,10 +18,11 @@ const MAST = { lat: 50.2317, lon: 8.4572 };
 export function simulateEmergencies(world: World, radios: SimulatedRadios): SimulatedEmergencies {
     const { emit, power, random, timers } = world;
     const active = new Map<Issi, Emergency>();
-    let raised = 0;
     const near = (degrees: number): number => round(degrees + random.noise(0.02), 5);
+    const calmRadios = (): Issi[] => [...radios.registered.keys()].filter((issi) => !active.has(issi));
+    let raised = 0;
 
-    function raise(issi = random.pick([...radios.registered.keys()].filter((calm) => !active.has(calm)))): void {
+    function raise(issi = random.pick(calmRadios())): void {
         if (issi === undefined || active.has(issi)) return;
         const at = Date.now();
         const position = { lat: near(MAST.lat), lon: near(MAST.lon), at };
@@ -30,15 +31,20 @@ export function simulateEmergencies(world: World, radios: SimulatedRadios): Simu
         emit({ type: 'emergency', emergency });
     }
 
-    power.on('halt', () => active.clear());
-    power.on('boot', () => world.lively && timers.every(EMERGENCY_EVERY_MS, raise));
+    function end(issi: Issi, reason: EmergencyEnd['reason']): void {
+        if (!active.delete(issi)) throw new StationError('refused', `ISSI ${issi} has no active emergency`);
+        emit({ type: 'emergency.ended', issi, end: { at: Date.now(), reason } });
+    }
 
-    return {
-        active,
-        raise,
-        end(issi, reason) {
-            if (!active.delete(issi)) throw new StationError('refused', `ISSI ${issi} has no active emergency`);
-            emit({ type: 'emergency.ended', issi, end: { at: Date.now(), reason } });
-        },
-    };
+    /** A station that is left alone must not run out of calm radios. */
+    function raiseNext(): void {
+        const [oldest] = active.keys();
+        if (oldest !== undefined && calmRadios().length === 0) end(oldest, 'radio');
+        raise();
+    }
+
+    power.on('halt', () => active.clear());
+    power.on('boot', () => world.lively && timers.every(EMERGENCY_EVERY_MS, raiseNext));
+
+    return { active, raise, end };
 }

@@ -1,47 +1,59 @@
 import type { Emergency, EmergencyControl } from '@/station/model/emergency';
-import type { Issi } from '@/station/model/identity';
+import type { Instant, Issi } from '@/station/model/identity';
 import { StationError } from '@/station/model/stationError';
 import type { TokenFrame, TokenWire } from './frames';
 
-function toEmergency({ issi, at: raisedAt, lat, lon }: TokenFrame<'emergency'>, wire: TokenWire): Emergency {
-    const at = raisedAt === null ? Date.now() : wire.toPhoneTime(raisedAt);
+type WireEmergency = TokenFrame<'emergency'>;
+
+/** The id alone will not do, because a station may count from one again after a restart. */
+const refOf = ({ id, at }: WireEmergency): string | null => (at === null ? null : `${id} ${at}`);
+
+function toEmergency(frame: WireEmergency, wire: TokenWire): Emergency {
+    const { issi, lat, lon, state, reason } = frame;
+    const phoneTime = (time: number | null): Instant => (time === null ? Date.now() : wire.toPhoneTime(time));
+    const at = phoneTime(frame.at);
     return {
         issi,
-        ref: null,
-        call: null,
-        end: null,
         at,
+        ref: refOf(frame),
         position: lat === null || lon === null ? null : { lat, lon, at },
+        call: null,
+        end: state === 'active' ? null : { at: phoneTime(frame.clearedAt), reason },
     };
 }
 
-function activeIn({ emergencies }: TokenFrame<'snapshot'>): TokenFrame<'emergency'>[] {
-    return emergencies.filter(({ state }) => state === 'active');
-}
-
-export function emergenciesOf(snapshot: TokenFrame<'snapshot'>, wire: TokenWire): Emergency[] {
-    return activeIn(snapshot).map((frame) => toEmergency(frame, wire));
+export function emergenciesOf({ emergencies }: TokenFrame<'snapshot'>, wire: TokenWire): Emergency[] {
+    // Without its time, a cleared one would look new in every snapshot.
+    const usable = emergencies.filter(({ state, at }) => state === 'active' || at !== null);
+    return usable.map((frame) => toEmergency(frame, wire)).sort((a, b) => a.at - b.at);
 }
 
 export function createEmergencies(wire: TokenWire): EmergencyControl {
-    let activeIds = new Map<Issi, string>();
+    let active = new Map<Issi, WireEmergency>();
+    let cleared = new Set<string | null>();
 
-    wire.frames.on('snapshot', (snapshot) => {
-        activeIds = new Map(activeIn(snapshot).map(({ issi, id }) => [issi, id]));
+    wire.frames.on('snapshot', ({ emergencies }) => {
+        active = new Map(emergencies.filter(({ state }) => state === 'active').map((frame) => [frame.issi, frame]));
+        cleared = new Set(emergencies.filter(({ state }) => state === 'cleared').map(refOf));
     });
     wire.frames.on('emergency', (frame) => {
-        if (frame.state === 'active') {
-            activeIds.set(frame.issi, frame.id);
-            wire.emit({ type: 'emergency', emergency: toEmergency(frame, wire) });
-        } else if (activeIds.get(frame.issi) === frame.id) {
-            activeIds.delete(frame.issi);
-            wire.emit({ type: 'emergency.ended', issi: frame.issi, end: { at: Date.now(), reason: 'cleared' } });
+        const emergency = toEmergency(frame, wire);
+        const { issi, ref, end } = emergency;
+        if (ref !== null && cleared.has(ref)) return;
+        if (end) cleared.add(ref);
+        else active.set(issi, frame);
+
+        if (end && active.get(issi)?.id === frame.id) {
+            active.delete(issi);
+            wire.emit({ type: 'emergency.ended', issi, end });
+        } else {
+            wire.emit({ type: 'emergency', emergency });
         }
     });
 
     return {
         async clear(issi) {
-            const id = activeIds.get(issi);
+            const id = active.get(issi)?.id;
             if (id === undefined) throw new StationError('refused');
             await wire.api.text({ method: 'POST', path: `/emergencies/${encodeURIComponent(id)}/clear` });
         },

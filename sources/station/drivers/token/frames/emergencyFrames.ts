@@ -11,6 +11,8 @@ export const wireEmergency = z.object({
     lat: orNull(z.number().min(-90).max(90)),
     lon: orNull(z.number().min(-180).max(180)),
     state: z.enum(['active', 'cleared']).catch('active'),
+    clearedAt: orNull(stationTime),
+    reason: z.enum(['cleared', 'radio', 'timeout']).catch('cleared'),
 });
 
 export const emergencyFrames = { emergency: wireEmergency };
