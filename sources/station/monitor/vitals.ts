@@ -1,3 +1,4 @@
+import { isEqual, omitBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { StationCore } from '@/station/core';
 import type { Instant } from '@/station/model/identity';
@@ -29,7 +30,9 @@ function withReport(vitals: Vitals, report: VitalsReport): Vitals {
             trail: extendTrail(earlier ?? [], reading.value, TREND),
         };
     }
-    return { ...vitals, ...report, gauges };
+    // Gains come again and again unchanged, and must not redraw their rows each time.
+    const changed = omitBy(report, (part, name) => isEqual(part, vitals[name]));
+    return { ...vitals, ...changed, gauges };
 }
 
 /** The station sends these unasked, so their trends are already there when a screen opens. */

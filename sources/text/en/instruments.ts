@@ -30,12 +30,13 @@ export const instruments = {
         silentAdvice: 'If this lasts, check the SDR and the System Log.',
         spectrum: {
             title: 'Spectrum',
-            peak: 'Peak',
-            cursor: 'Cursor',
-            hint: 'Touch the plot to place a cursor',
+            peak: (frequency: string): string => `Peak at ${frequency}`,
+            cursor: (frequency: string): string => `Cursor at ${frequency}`,
+            hint: 'Touch for a cursor',
             removeCursor: 'Remove cursor',
             held: (level: string): string => `held ${level}`,
-            summary: (from: string, to: string, peak: string): string => `Spectrum from ${from} to ${to}. Peak ${peak}`,
+            summary: (from: string, to: string): string => `Spectrum from ${from} to ${to}, in dBFS`,
+            axes: 'dBFS against MHz',
         },
         waterfall: {
             title: 'Waterfall',
@@ -45,15 +46,13 @@ export const instruments = {
         },
         constellation: {
             title: 'Constellation',
-            i: 'I',
-            q: 'Q',
-            modulation: 'π/4-DQPSK',
-            symbols: (count: number): string => counted(count, 'symbol'),
-            summary: (count: number): string =>
-                `I/Q scatter of ${counted(count, 'symbol')} over the eight ideal points`,
+            axes: 'Q against I',
+            ideal: 'The rings are centred on the eight ideal π/4-DQPSK points.',
+            summary: 'I/Q scatter of the latest symbols over the eight ideal points. EVM gives their spread',
         },
         quality: {
             title: 'Transmit signal',
+            footer: 'Trends cover up to the last minute.',
             evm: 'EVM',
             evmMeaning: 'Symbol error. Lower is better',
             mer: 'MER',

@@ -1,3 +1,4 @@
+import { valueAt } from '@/station/config/document/values';
 import { createListeners } from '@/station/link/listeners';
 import type { Unsubscribe } from '@/station/model/events';
 import type { SdrState, StationDetails } from '@/station/model/instruments';
@@ -23,7 +24,7 @@ const RF_EVERY_MS = 200;
 const SENSORS_EVERY_MS = 2000;
 const FIRST_HOST_UPTIME_MS = 9 * 86_400_000;
 
-export function simulateInstruments(cell: Cell, _config: SimulatedConfig): SimulatedInstruments {
+export function simulateInstruments(cell: Cell, config: SimulatedConfig): SimulatedInstruments {
     const { calls, power, status, timers } = cell;
     // Apart from the cell's own, so that watching the instruments does not change what the radios do.
     const random = createRandom(1);
@@ -66,8 +67,8 @@ export function simulateInstruments(cell: Cell, _config: SimulatedConfig): Simul
         readBoard: () => readBoard(load(), random),
         details: () => ({
             ...COMPUTER,
-            mcc: 901,
-            mnc: 9999,
+            mcc: Number(valueAt(config.running(), ['net_info', 'mcc'])),
+            mnc: Number(valueAt(config.running(), ['net_info', 'mnc'])),
             cpuLoadPct: Math.round(load() * 100),
             cpuTempC: readBoard(load(), random).cpuTempC,
             hostUptimeS: Math.floor((Date.now() - hostStartedAt) / 1000),

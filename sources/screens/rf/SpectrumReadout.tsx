@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '@/components/AppText';
+import { Column, Row } from '@/components/Flex';
+import { GlyphButton } from '@/components/GlyphButton';
+import { formatFrequency } from '@/screens/shared/readings';
+import type { Picture } from '@/station/monitor/picture';
+import { pointAt, type SpectrumPoint } from '@/station/monitor/spectrum';
+import { words } from '@/text';
+import { formatMoment, formatReading, joinParts } from '@/text/format';
+import { size } from '@/theme/metrics';
+import { usePicture } from './useScope';
+
+interface SpectrumReadoutProps {
+    cursor: number | null;
+    onRemoveCursor(): void;
+}
+
+type Cursor = Pick<SpectrumReadoutProps, 'cursor'>;
+
+const { units, rf } = words.instruments;
+
+function chosenPoint({ frame, strongest }: Picture, cursor: number | null): SpectrumPoint | null {
+    return cursor === null ? strongest : frame && pointAt(frame, cursor);
+}
+
+function Place({ cursor }: Cursor): ReactNode {
+    const frozenAt = usePicture((picture) => picture.frozenAt);
+    const hz = usePicture((picture) => chosenPoint(picture, cursor)?.hz ?? null);
+    const place = hz === null ? rf.awaited : rf.spectrum[cursor === null ? 'peak' : 'cursor'](formatFrequency(hz));
+    return (
+        <AppText variant="caption" ink="secondary">
+            {joinParts(place, frozenAt !== null && rf.frozenAt(formatMoment(frozenAt, 'seconds')))}
+        </AppText>
+    );
+}
+
+function Level({ cursor }: Cursor): ReactNode {
+    const text = usePicture((picture) => {
+        const { frame, peaks } = picture;
+        const held = frame && peaks && cursor !== null && pointAt({ ...frame, binsDbfs: peaks }, cursor);
+        const level = formatReading(chosenPoint(picture, cursor)?.dbfs, 1, units.dbfs);
+        return joinParts(level, held && rf.spectrum.held(formatReading(held.dbfs, 1)));
+    });
+    return <AppText variant="monoStrong">{text}</AppText>;
+}
+
+/** Frequency and level under the cursor, or else at the strongest bin. */
+export function SpectrumReadout({ cursor, onRemoveCursor }: SpectrumReadoutProps): ReactNode {
+    return (
+        <Row gap="none" style={styles.readout}>
+            <Column grow>
+                <Place cursor={cursor} />
+                <Level cursor={cursor} />
+            </Column>
+            {cursor !== null && (
+                <GlyphButton
+                    icon="close-circle"
+                    ink="secondary"
+                    label={rf.spectrum.removeCursor}
+                    onPress={onRemoveCursor}
+                />
+            )}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    readout: { minHeight: size.target },
+});

@@ -1,0 +1,91 @@
+import { sortBy } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useConnection } from '@/hooks/useConnection';
+import { useLive } from '@/hooks/useLive';
+import type { Carrier } from '@/station/model/status';
+import { positionOf, type Tuning } from '@/station/monitor/spectrum';
+import { formatReading } from '@/text/format';
+import { usePicture } from '../useScope';
+import { Gutter, LabelStrip, type AxisLabel } from './Axes';
+import { CursorPad } from './CursorPad';
+import { Layer, Stroke } from './Layer';
+import { horizontalsPath, tracePath, verticalsPath } from './paths';
+import { depthOf, frequencyTicks, labelWidth, LEVEL_TICKS } from './scales';
+import { usePlotColors } from './usePlotColors';
+
+interface SpectrumProps {
+    /** A position across the plot, from 0 to 1. */
+    cursor: number | null;
+    onMoveCursor(position: number): void;
+}
+
+const WIDTH_BEFORE_LAYOUT = 280;
+const LEVEL_LABELS = LEVEL_TICKS.map((dbfs) => formatReading(dbfs, 0));
+const LEVEL_GRID = horizontalsPath(LEVEL_TICKS.map(depthOf)) + verticalsPath([0, 1]);
+
+const toPosition = ({ position }: AxisLabel): number => position;
+
+/** Carriers lie close together, so their labels lean apart. */
+function markersOf(carriers: readonly Carrier[], tuning: Tuning): AxisLabel[] {
+    const markers = carriers
+        .map(({ number, downlinkHz }) => ({ position: positionOf(tuning, downlinkHz ?? NaN), label: `#${number}` }))
+        .filter(({ position }) => position >= 0 && position <= 1);
+    if (markers.length < 2) return markers;
+    return sortBy(markers, ['position']).map((marker, index) => ({ ...marker, anchor: index === 0 ? 'end' : 'start' }));
+}
+
+function Traces({ columns, trace, held }: { columns: number; trace: string; held: string }): ReactNode {
+    const levels = usePicture(({ frame }) => frame?.binsDbfs);
+    const peaks = usePicture((picture) => picture.peaks);
+    return (
+        <>
+            {peaks && <Stroke testID="peak-trace" d={tracePath(peaks, columns)} stroke={held} strokeLinejoin="bevel" />}
+            <Stroke
+                testID="spectrum-trace"
+                d={tracePath(levels ?? [], columns)}
+                stroke={trace}
+                strokeLinejoin="bevel"
+            />
+        </>
+    );
+}
+
+export function Spectrum({ cursor, onMoveCursor }: SpectrumProps): ReactNode {
+    const [width, setWidth] = useState(WIDTH_BEFORE_LAYOUT);
+    const tuning = usePicture((picture) => picture.tuning);
+    const carriers = useLive(useConnection().live.status, (status) => status.carriers);
+    const { trace, held, marker, grid } = usePlotColors();
+    const ticks = tuning ? frequencyTicks(tuning, width) : [];
+    const markers = tuning ? markersOf(carriers, tuning) : [];
+    const fits = ({ position, label }: AxisLabel): boolean =>
+        Math.min(position, 1 - position) * width >= labelWidth(label) / 2;
+
+    return (
+        <View>
+            <Gutter>
+                <LabelStrip labels={markers} ink="brand" />
+            </Gutter>
+            <Gutter labels={LEVEL_LABELS}>
+                <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+                    <Layer>
+                        <Stroke d={LEVEL_GRID + verticalsPath(ticks.map(toPosition))} stroke={grid} />
+                        <Stroke d={verticalsPath(markers.map(toPosition))} stroke={marker} strokeOpacity={0.55} />
+                    </Layer>
+                    <Layer>
+                        <Traces columns={Math.ceil(width)} trace={trace} held={held} />
+                    </Layer>
+                    <CursorPad width={width} cursor={cursor} onMove={onMoveCursor} />
+                </View>
+            </Gutter>
+            <Gutter>
+                <LabelStrip labels={ticks.filter(fits)} ink="secondary" />
+            </Gutter>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    plot: { height: 210 },
+});
