@@ -69,6 +69,10 @@ export type PlainConfigFault =
     | 'changedMeanwhile'
     /** The edit cannot be made without disturbing something else in the file. */
     | 'unpatchable'
+    /** The station closed the connection, and its config is as it was. */
+    | 'hungUp'
+    | 'blankName'
+    | 'nameTaken'
     | 'emptyFile'
     | 'notText'
     | 'damagedBackup'

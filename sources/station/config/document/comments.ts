@@ -1,7 +1,8 @@
+import { takeWhile } from 'es-toolkit';
 import { compareLines } from './lines';
 import { STRING_LITERAL } from './secrets';
 
-const STRING_OR_COMMENT = new RegExp(`${STRING_LITERAL.source}|#[^\\r\\n]*`, 'g');
+const STRING_OR_COMMENT = new RegExp(`${STRING_LITERAL}|#[^\\r\\n]*`, 'g');
 
 /** The comment on each line of a TOML text, or an empty string. */
 function commentsByLine(text: string): string[] {
@@ -35,4 +36,23 @@ export function withCommentsOf(original: string, patched: string): string {
         });
     });
     return mended.join('\n').replace(/\r$/, '\r\n');
+}
+
+const isKeyLine = (line: string): boolean => /^\s*[\w."-]+\s*=/.test(line);
+const isFiller = (line: string): boolean => /^\s*(#|$)/.test(line);
+
+/**
+ * The patch library adds a key at the very end of its table. That is often below a commented-out header, whose table
+ * would take the key once uncommented. This moves new keys up to the last line that counts.
+ */
+export function withNewKeysRaised(original: string, patched: string): string {
+    let mended: string[] = [];
+    compareLines(original, patched).forEach(({ kind, lines }, index, runs) => {
+        const isInsertion = kind === 'added' && runs[index - 1]?.kind !== 'removed';
+        const newKeys = isInsertion ? takeWhile(lines, isKeyLine) : [];
+        const lastInUse = newKeys.length > 0 ? mended.findLastIndex((line) => !isFiller(line)) : -1;
+        mended.splice(lastInUse < 0 ? mended.length : lastInUse + 1, 0, ...newKeys);
+        mended = mended.concat(lines.slice(newKeys.length));
+    });
+    return mended.join('\n');
 }

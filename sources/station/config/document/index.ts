@@ -1,4 +1,3 @@
-import { parse as parseToml, patch as patchToml } from '@decimalturn/toml-patch';
 import { attempt } from 'es-toolkit';
 import {
     ConfigError,
@@ -8,24 +7,17 @@ import {
     type ConfigSyntax,
     type ConfigTable,
 } from '@/station/model/config';
-import { withCommentsOf } from './comments';
-import { withReadableMasks } from './secrets';
 import { syntaxErrorOf } from './syntaxError';
+import { parseToml, rewriteToml } from './toml';
 import { changesBetween, isTable, withEdits } from './values';
 
 interface Syntax {
     parse(text: string): unknown;
-    rewrite(text: string, values: ConfigTable): string;
+    rewrite(text: string, values: ConfigTable, before: ConfigTable): string;
 }
 
-// FlowStation finds secrets and settings line by line under their header, so new tables are never inline.
-const TOML_FORMAT = { inlineTableStart: 8, trailingComma: false, bracketSpacing: false };
-
 const SYNTAXES: Record<ConfigSyntax, Syntax> = {
-    toml: {
-        parse: (text) => parseToml(withReadableMasks(text)),
-        rewrite: (text, values) => withCommentsOf(text, patchToml(withReadableMasks(text), values, TOML_FORMAT)),
-    },
+    toml: { parse: parseToml, rewrite: rewriteToml },
     json: {
         parse: (text) => JSON.parse(text),
         rewrite: (text, values) =>
@@ -33,7 +25,7 @@ const SYNTAXES: Record<ConfigSyntax, Syntax> = {
     },
 };
 
-export function requireWithinLimit(text: string): void {
+function requireWithinLimit(text: string): void {
     if (text.length > MAX_CONFIG_BYTES || new TextEncoder().encode(text).length > MAX_CONFIG_BYTES) {
         throw new ConfigError({ kind: 'tooLarge', what: 'config' });
     }
@@ -58,10 +50,17 @@ export function patchConfig({ syntax, text }: ConfigDocument, edits: readonly Co
     const wanted = withEdits(before, edits);
     if (changesBetween(before, wanted).length === 0) return text;
 
-    const [, patched] = attempt(() => SYNTAXES[syntax].rewrite(text, wanted));
+    const [, patched] = attempt(() => SYNTAXES[syntax].rewrite(text, wanted, before));
     if (patched !== null) requireWithinLimit(patched);
     if (patched === null || changesBetween(valuesOrNull({ syntax, text: patched }), wanted).length > 0) {
         throw new ConfigError({ kind: 'unpatchable' });
     }
     return patched;
+}
+
+/** Gives `layout` with its values set to `wanted`. Where that text does not parse, `fallback` is patched in its place. */
+export function writeOnto(layout: string, wanted: ConfigTable, fallback: ConfigDocument): string {
+    const laidOut = { syntax: fallback.syntax, text: layout };
+    const values = valuesOrNull(laidOut);
+    return patchConfig(values ? laidOut : fallback, changesBetween(values ?? parseConfig(fallback), wanted));
 }

@@ -5,22 +5,23 @@ export const MASK = '••••••••';
 
 // Wider than the keys that FlowStation masks, so that the secrets of its forks are covered too.
 const SECRET_ENDING = '(?:password|passwd|passphrase|secret|token|psk|(?:auth|api|private)_?key)';
-const SECRET_KEY = new RegExp(`${SECRET_ENDING}$`, 'i');
+const SECRET_KEY = new RegExp(`${SECRET_ENDING}["']?$`, 'i');
 
-/** Any of TOML's four kinds of string. The third is also JSON's. */
-export const STRING_LITERAL = /"""(?:\\[^]|[^\\])*?"{3,5}|'''[^]*?'{3,5}|"(?:\\.|[^"\\\n])*"|'[^'\n]*'/;
+/** Any of TOML's four kinds of string, closed or not. The third is also JSON's. */
+export const STRING_LITERAL =
+    /"""(?:\\[^]|[^\\])*?(?:"{3,5}|\\?$)|'''[^]*?(?:'{3,5}|$)|"[^"\\\n]*(?:\\.[^"\\\n]*)*"?|'[^'\n]*'?/.source;
 
-// A colon counts only before a quoted value, because comments use it in plain prose.
-const SECRET_ASSIGNMENT = new RegExp(
-    `(${SECRET_ENDING}["']?(?:[ \\t]*=[ \\t]*|\\s*:\\s*(?=["'])))(${STRING_LITERAL.source}|[^\\s#,}[{][^\\s,}]*)`,
-    'gi',
-);
+const VALUE = `${STRING_LITERAL}|[^\\s#,}[{<][^\\s,}]*`;
+const TOKEN = new RegExp(`#.*|(${STRING_LITERAL}|[\\w-]+)(?:([ \\t]*=[ \\t]*|\\s*:\\s*)(${VALUE}))?`, 'g');
+
+// A colon counts only before a quoted value, because comments also use it in plain prose.
+const COMMENTED_SECRET = new RegExp(`(${SECRET_ENDING}["']?\\s*(?:=\\s*|:\\s*(?=["'])))(${VALUE})`, 'gi');
 
 export function isSecret(path: KeyPath): boolean {
     return SECRET_KEY.test(String(path.at(-1)));
 }
 
-export function isMask(value: unknown): value is string {
+export function isMask(value: unknown): boolean {
     return typeof value === 'string' && /[•…]/.test(value);
 }
 
@@ -28,16 +29,21 @@ export function maskedSecretsOf(values: ConfigTable | null): KeyPath[] {
     return leavesOf(values).flatMap(({ path, value }) => (isSecret(path) && isMask(value) ? [path] : []));
 }
 
-function holdsNothing(literal: string): boolean {
-    return /^("+|'+|true|false)$/.test(literal);
+/** Goes by the words alone, so that it also finds secrets in comments and in text that does not parse. */
+function replaceSecretLiterals(text: string, replace: (literal: string) => string): string {
+    const replaced = (_: string, lead: string, literal: string): string =>
+        lead + (/^("+|'+|true|false|null)$/.test(literal) ? literal : replace(literal));
+    return text.replace(TOKEN, (token, key: string, sign: string, literal?: string) => {
+        if (token.startsWith('#')) return token.replace(COMMENTED_SECRET, replaced);
+        return literal && SECRET_KEY.test(key) ? replaced(token, key + sign, literal) : token;
+    });
 }
 
-/** Masks every secret, commented-out ones too, even in text that does not parse. Line numbers stay as they were. */
+/** Masks every secret in full. Line numbers stay as they were. */
 export function withoutSecrets({ syntax, text }: ConfigDocument): ConfigDocument {
-    const masked = text.replace(SECRET_ASSIGNMENT, (whole, lead: string, literal: string) => {
-        if (holdsNothing(literal)) return whole;
-        const lineEnds = literal.replace(/[^\r\n]/g, '');
-        return lineEnds ? `${lead}"""${MASK}${lineEnds}"""` : `${lead}"${MASK}"`;
+    const masked = replaceSecretLiterals(text, (literal) => {
+        const lineEnds = literal.match(/\r?\n/g)?.join('');
+        return lineEnds ? `"""${MASK}${lineEnds}"""` : `"${MASK}"`;
     });
     return { syntax, text: masked };
 }
@@ -46,8 +52,11 @@ export function withoutSecrets({ syntax, text }: ConfigDocument): ConfigDocument
 export type Exposure = 'none' | 'hidden' | 'ends' | 'clear';
 
 export function exposureOf(text: string): Exposure {
-    const literals = [...text.matchAll(SECRET_ASSIGNMENT)].map(([, , literal = '']) => literal);
-    const secrets = literals.filter((literal) => !holdsNothing(literal));
+    const secrets: string[] = [];
+    replaceSecretLiterals(text, (literal) => {
+        secrets.push(literal);
+        return literal;
+    });
     if (secrets.length === 0) return 'none';
     if (!secrets.every(isMask)) return 'clear';
     return secrets.some((secret) => secret.includes('…')) ? 'ends' : 'hidden';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { ConfigEdit, ConfigTable } from '@/station/model/config';
+import type { ConfigEdit, ConfigTable, KeyPath } from '@/station/model/config';
 import { valueAt } from '../document/values';
 
 export interface TunedCarrier {
@@ -37,7 +37,9 @@ const cellSchema = z.object({
     dual_carrier_enabled: z.boolean().default(true),
 });
 
-export const TUNING_KEYS: readonly string[] = Object.keys(cellSchema.shape);
+export function isTuningKey([table, key = '']: KeyPath): boolean {
+    return table === 'cell_info' && Object.hasOwn(cellSchema.shape, key);
+}
 
 /** The carriers that these values put on the air, the main one first. Empty when they give no frequency. */
 export function carriersOf(values: ConfigTable | null): TunedCarrier[] {

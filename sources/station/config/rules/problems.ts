@@ -2,7 +2,7 @@ import { differenceBy } from 'es-toolkit';
 import type { ConfigTable, KeyPath } from '@/station/model/config';
 import { changesBetween, isTable, isTableList, nameOf, tableAt, valueAt } from '../document/values';
 import { keySpecAt, keySpecsIn, TABLE_SPECS, VERSION_KEY } from './catalogue';
-import { carriersOf, DIRECTIONS, SDR_TABLE, TUNING_KEYS } from './frequencies';
+import { carriersOf, DIRECTIONS, isTuningKey, SDR_TABLE } from './frequencies';
 import { objectionTo, rangesSchema, type Objection } from './valueRules';
 
 export type Problem = Objection & { path: KeyPath };
@@ -68,7 +68,7 @@ export function missingTablesOf(values: ConfigTable): string[] {
 export function problemsOf(values: ConfigTable): Problem[] {
     const ofKeys = keyProblems(values, []);
     const isWellTyped = ofKeys.every(({ kind }) => kind !== 'type');
-    const canBeTuned = !ofKeys.some(({ path }) => path[0] === 'cell_info' && TUNING_KEYS.includes(String(path[1])));
+    const canBeTuned = !ofKeys.some(({ path }) => isTuningKey(path));
     return [
         ...ofKeys,
         ...missingTablesOf(values).map((section): Problem => ({ kind: 'missing', path: section.split('.') })),

@@ -19,6 +19,7 @@ export type PlainObjection =
     | 'outsidePassband'
     | 'overlap'
     | 'halfLogin'
+    | 'ambiguousComma'
     | 'looksMasked';
 
 export const rangesSchema = z.array(z.tuple([z.int().min(0), z.int().min(0)]));
