@@ -22,6 +22,7 @@ export interface KeySpec {
     type: KeyType;
     required: boolean;
     default: ConfigValue;
+    default_without_section?: ConfigValue;
     description: string;
     unit?: string;
     min?: number;
