@@ -1,1 +1,47 @@
-export const alerts = {};
+export const alerts = {
+    title: 'Alerts',
+    demo: (title: string): string => `Demo: ${title}`,
+    stillActive: 'Still active',
+    kinds: { emergencies: 'Emergencies', watch: 'Watched radios', messages: 'Incoming SDS', link: 'Lost station' },
+    hints: {
+        emergencies: 'Always on, and repeated if still active after a minute',
+        watch: (pause: string): string => `When a starred radio registers or is heard, at most every ${pause}`,
+        messages: 'Each text message that the station receives',
+        link: (wait: string): string => `When the link has been down for ${wait}`,
+    },
+    testAlert: 'Test alert',
+    testSent: 'Test alert sent',
+    testSilenced: 'Notifications are off, so the test could only vibrate.',
+    test: { title: 'Test alert', body: 'This is how an emergency sounds. No radio has raised one.' },
+    permission: {
+        title: 'Hear about emergencies',
+        reason: 'Tetrode uses notifications to sound an alert when a radio raises an emergency. They are made on this device, and nothing is sent anywhere.',
+        allow: 'Allow notifications',
+        notNow: 'Not now',
+        off: 'Notifications are off',
+        askable: 'Allow them to hear an emergency. Without them it shows only as a banner while Tetrode is on screen.',
+        blocked:
+            'An emergency shows only as a banner while Tetrode is on screen. To hear it, turn on Tetrode’s notifications in the system settings.',
+        openSettings: 'Open system settings',
+    },
+    watch: {
+        title: 'Watch list',
+        empty: 'No radios starred',
+        emptyHint: 'Open a radio and tap its star.',
+        start: 'Watch this radio',
+        stop: 'Stop watching this radio',
+        started: 'You will be told when this radio registers or is heard.',
+        muted: 'Starred. To be told about it, turn on its alerts in Settings.',
+    },
+    notices: {
+        registered: 'Registered on the station',
+        heard: {
+            groupCall: 'Heard in a group call',
+            individualCall: 'Heard in an individual call',
+            sds: 'Heard sending an SDS',
+        },
+        messageFrom: (radio: string): string => `SDS from ${radio}`,
+        lost: 'Station lost',
+        lostBody: (time: string): string => `Last update ${time}. No emergency can reach you until it is back.`,
+    },
+};

@@ -1,1 +1,58 @@
-export const emergencies = {};
+import { counted } from './counted';
+
+export const emergencies = {
+    title: 'Emergencies',
+    unnamedRadio: 'an unknown radio',
+    headline: {
+        alarm: (radio: string): string => `Emergency from ${radio}`,
+        call: (radio: string): string => `Emergency call from ${radio}`,
+    },
+    states: { active: 'Active', unconfirmed: 'Active at the last update', ended: 'Ended, unacknowledged' },
+    endings: {
+        clearedHere: 'Cleared',
+        cleared: 'Cleared at the station',
+        radio: 'Ended by the radio',
+        timeout: 'Timed out',
+        callEnded: 'Call ended',
+        unknown: 'Ended, no reason given',
+        unseen: 'Ended while disconnected',
+    },
+    raisedAt: (time: string): string => `Raised ${time}`,
+    also: (radios: (number | string)[], more: number): string =>
+        `Also ${radios.join(', ')}${more > 0 ? ` and ${more} more` : ''}`,
+    call: 'Emergency call',
+    raised: 'Raised',
+    lasted: (span: string): string => `Lasted ${span}`,
+    repeats: (count: number): string => `Raised ${count} times`,
+    before: (time: string): string => `before ${time}`,
+    called: 'Called',
+    position: 'Position',
+    lastPosition: 'Last position',
+    placeAt: (place: string, time: string): string => `${place}, reported ${time}`,
+    missedNote: 'It began and ended while Tetrode was not connected, and was recovered from the station.',
+    timeoutNote: 'The station stopped hearing the alarm. That does not mean that anyone has answered it.',
+    callNote: 'A call cannot be cleared. It ends when the radios hang up.',
+    clear: 'Clear',
+    showMore: 'Show more',
+    dismissAll: 'Dismiss all ended',
+    confirmClear: {
+        title: (radio: string): string => `Clear the emergency of ${radio}?`,
+        message:
+            'The station drops the alarm for every operator. The radio is not told, and if it sends the alarm again you are alerted again.',
+    },
+    confirmDismissAll: {
+        title: (count: number): string => `Dismiss ${counted(count, 'ended emergency', 'ended emergencies')}?`,
+        message: 'They leave the banner and stay in the history.',
+    },
+    calm: 'No active emergency',
+    calmOffline: 'None at the last update',
+    calmBody: 'A new one shows on every screen and sounds an alert.',
+    calmOfflineBody: 'A new one cannot reach you until the link is back.',
+    history: 'History',
+    search: 'Search emergencies',
+    searchHint: 'ISSI, name, date or outcome',
+    noHistory: 'No past emergencies',
+    noHistoryBody: 'Cleared and dismissed ones are kept on this device.',
+    noMatch: 'No past emergency matches',
+    noMatchBody: 'Try part of an ISSI or a name.',
+};

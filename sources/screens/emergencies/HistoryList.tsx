@@ -1,0 +1,65 @@
+import { useDeferredValue, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '@/components/AppText';
+import { BlankSlate } from '@/components/BlankSlate';
+import { FilterBox } from '@/components/FilterBox';
+import { PageList } from '@/components/PageList';
+import { PageBar } from '@/components/PageScroll';
+import { useConnection } from '@/hooks/useConnection';
+import { useLive } from '@/hooks/useLive';
+import type { Incident } from '@/station/emergencies/incident';
+import { words } from '@/text';
+import { space } from '@/theme/metrics';
+import { PastIncidentRow } from './PastIncidentRow';
+import { searchHistory } from './searchHistory';
+
+const labels = words.emergencies;
+const keyOf = ({ id }: Incident): string => id;
+const renderRow = (incident: Incident): ReactNode => <PastIncidentRow incident={incident} />;
+
+/** The past incidents and their search. The children scroll above them. */
+export function HistoryList({ children }: PropsWithChildren): ReactNode {
+    const connection = useConnection();
+    const history = useLive(connection.incidents.history);
+    const [query, setQuery] = useState('');
+    const settledQuery = useDeferredValue(query);
+    const found = useMemo(() => searchHistory(connection, history, settledQuery), [connection, history, settledQuery]);
+
+    const header = (
+        <PageBar>
+            {children}
+            <AppText
+                role="heading"
+                aria-level={2}
+                variant="section"
+                ink="secondary"
+                style={styles.heading(Boolean(children))}
+            >
+                {labels.history}
+            </AppText>
+            {history.length > 0 && (
+                <FilterBox label={labels.search} placeholder={labels.searchHint} value={query} onChange={setQuery} />
+            )}
+        </PageBar>
+    );
+    const blank =
+        history.length === 0 ? (
+            <BlankSlate icon="time-outline" title={labels.noHistory} body={labels.noHistoryBody} />
+        ) : (
+            <BlankSlate icon="search-outline" title={labels.noMatch} body={labels.noMatchBody} />
+        );
+
+    return (
+        <PageList
+            items={found}
+            keyOf={keyOf}
+            renderRow={renderRow}
+            ListHeaderComponent={header}
+            ListEmptyComponent={blank}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: (followsCards: boolean) => ({ paddingHorizontal: space.lg, paddingTop: followsCards ? space.lg : 0 }),
+});
