@@ -10,12 +10,16 @@ export type ParsedList =
 /** These never stand inside a number, as a lone space or comma can. */
 const SEPARATORS = /,\s|[\n\r\t;|/[\]"、]/;
 
+function looksLikeRange(text: string): boolean {
+    const [, from = '', to] = /^(\d+)-([1-9]\d*)$/.exec(text) ?? [];
+    return from.length === to?.length;
+}
+
 /** Gives null where the text could be one grouped ISSI as well as several short ones. */
 function piecesOf(text: string): string[] | null {
-    const [, from = '', to] = /^(\d+)-([1-9]\d*)$/.exec(text) ?? [];
-    if (from.length === to?.length) return null;
-
     const parts = text.split(/[\s,]+/).filter(Boolean);
+    if (parts.some(looksLikeRange)) return null;
+
     const hasPaddedGroup = parts.slice(1).some((part) => /^0\d{1,4}$/.test(part));
     if (parseIdentity(text) === null) return hasPaddedGroup ? null : parts;
     if (hasPaddedGroup || parts.length === 1) return [text];
