@@ -58,7 +58,8 @@ const liveReply = z.looseObject({
 });
 
 function statusOf(kind: LiveKind, settings: ConfigTable, linkState = ''): IntegrationStatus {
-    if (!isSwitchedOn(settings)) return 'off';
+    // A receiver that is logged in carries on after it is switched off.
+    if (!isSwitchedOn(settings)) return PAGING_STATUSES[linkState] === 'connected' ? 'needsRestart' : 'off';
     return kind === 'paging' ? (PAGING_STATUSES[linkState] ?? 'unknown') : 'on';
 }
 

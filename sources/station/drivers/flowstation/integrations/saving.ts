@@ -1,9 +1,9 @@
-import { isEqual, pickBy } from 'es-toolkit';
+import { isEqual, isSubset, pickBy } from 'es-toolkit';
 import { valuesOrNull } from '@/station/config/document';
 import { isMask, isSecret } from '@/station/config/document/secrets';
 import { editsOf, settingsIn, specsOf, TABLES } from '@/station/integrations/tables';
 import type { ConfigControl, ConfigTable, StationConfig } from '@/station/model/config';
-import type { IntegrationKind, SaveOutcome } from '@/station/model/integrations';
+import type { Integration, IntegrationKind, SaveOutcome } from '@/station/model/integrations';
 import { StationError } from '@/station/model/stationError';
 import { tableAt } from '@/station/config/document/values';
 import { maskOf } from '../config/masking';
@@ -21,6 +21,7 @@ interface SaveContext {
 }
 
 const APPLIED_ONLY = 'Applied at runtime';
+const PAGE_SENDING_KEYS = ['api_url', 'username', 'password'];
 
 export async function saveInFile(
     config: ConfigControl,
@@ -57,12 +58,18 @@ function restoreOthers(config: ConfigControl, kind: LiveKind, others: ConfigTabl
     });
 }
 
+/** The paging receiver keeps the settings that it logged in with for as long as its link lasts. */
+function missesReceiver({ kind, status }: Integration, changes: ConfigTable): boolean {
+    const isLoggedIn = kind === 'paging' && (status === 'connected' || status === 'needsRestart');
+    return isLoggedIn && !isSubset(PAGE_SENDING_KEYS, Object.keys(changes));
+}
+
 export async function saveLive(
     { wire, config, file }: SaveContext,
     kind: LiveKind,
     changes: ConfigTable,
 ): Promise<SaveOutcome> {
-    const { masks, assumed } = await readLive(wire, kind);
+    const { integration, masks, assumed } = await readLive(wire, kind);
     const json = { ...assumed, ...changes };
     const others = pickBy(tableAt(file.values, [TABLES[kind]]), (_, key) => !(key in json));
     const isSafe = file.values && survivesRewrite(file, kind) && !holdsUnusedSecret(others, masks);
@@ -71,9 +78,11 @@ export async function saveLive(
     const reply = await wire.api.text({ method: 'POST', path: LIVE_ROUTES[kind], json });
     if (reply.startsWith(APPLIED_ONLY)) return 'notStored';
     if (reply.trim() !== 'OK') throw new StationError('badReply');
-    if (Object.keys(others).length === 0) return 'saved';
+
+    const outcome = missesReceiver(integration, changes) ? 'needsRestart' : 'saved';
+    if (Object.keys(others).length === 0) return outcome;
     return restoreOthers(config, kind, others).then(
-        () => 'saved',
+        () => outcome,
         () => 'othersReset',
     );
 }
