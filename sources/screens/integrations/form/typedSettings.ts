@@ -35,8 +35,9 @@ function readAirport(typed: string): Reading {
 }
 
 function readSecret(typed: string, { key }: KeySpec): Reading {
+    const secret = typed.trim();
     if (isMask(typed)) return { complaint: describeObjection({ kind: 'looksMasked' }) };
-    return key === 'bot_token' && typed.trim() ? readToken(typed) : { value: typed.trim() };
+    return key === 'bot_token' && secret ? readToken(secret) : { value: secret };
 }
 
 function readField(typed: string, spec: KeySpec): Reading {
