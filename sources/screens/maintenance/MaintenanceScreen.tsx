@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Column, Row } from '@/components/Flex';
 import { PageScroll } from '@/components/PageScroll';
-import { usePaneLayout } from '@/components/usePaneLayout';
 import { ScreenFrame } from '@/screens/frame/ScreenFrame';
+import { Columns } from '@/screens/shared/Columns';
 import { LiveValues } from '@/screens/shared/LiveValues';
 import { BrightnessPanel } from './BrightnessPanel';
 import { CarrierPanel } from './carrier/CarrierPanel';
@@ -11,25 +10,25 @@ import { UpdateLog } from './update/UpdateLog';
 import { UpdatePanel } from './update/UpdatePanel';
 
 export function MaintenanceScreen(): ReactNode {
-    const { isRoomy } = usePaneLayout();
-    const Halves = isRoomy ? Row : Column;
-
     return (
         <ScreenFrame wide>
             <PageScroll wide>
                 <LiveValues>
-                    <Halves gap="xl" align={isRoomy ? 'flex-start' : 'stretch'}>
-                        <Column gap="xl" grow={isRoomy}>
-                            <CarrierPanel />
-                            <BrightnessPanel />
-                            {isRoomy && <PowerPanel />}
-                        </Column>
-                        <Column gap="xl" grow={isRoomy}>
-                            <UpdatePanel />
-                            <UpdateLog />
-                            {!isRoomy && <PowerPanel />}
-                        </Column>
-                    </Halves>
+                    <Columns
+                        first={
+                            <>
+                                <CarrierPanel />
+                                <BrightnessPanel />
+                            </>
+                        }
+                        second={
+                            <>
+                                <UpdatePanel />
+                                <UpdateLog />
+                                <PowerPanel />
+                            </>
+                        }
+                    />
                 </LiveValues>
             </PageScroll>
         </ScreenFrame>

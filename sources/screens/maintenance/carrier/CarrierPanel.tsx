@@ -10,10 +10,11 @@ import { useDialogs } from '@/dialogs';
 import { useAction } from '@/hooks/useAction';
 import { useConnection } from '@/hooks/useConnection';
 import { useLive } from '@/hooks/useLive';
+import { formatFrequency } from '@/screens/shared/readings';
 import type { CarrierOrder } from '@/station/model/maintenance';
 import type { Carrier } from '@/station/model/status';
 import { words } from '@/text';
-import { formatReading, joinParts } from '@/text/format';
+import { joinParts } from '@/text/format';
 import { useIsSteady } from '../useIsSteady';
 import { useOutageConfirm } from '../useOutageConfirm';
 import { CarrierForm } from './CarrierForm';
@@ -22,7 +23,7 @@ import { carrierSteps } from './carrierSteps';
 const labels = words.maintenance.carrier;
 
 function describe({ number, downlinkHz }: Carrier): string {
-    return joinParts(number, downlinkHz !== null && formatReading(downlinkHz / 1e6, 4, 'MHz'));
+    return joinParts(number, downlinkHz !== null && formatFrequency(downlinkHz));
 }
 
 export function CarrierPanel(): ReactNode {
