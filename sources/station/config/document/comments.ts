@@ -48,6 +48,7 @@ const isFiller = (line: string): boolean => /^\s*(#|$)/.test(line);
 export function withNewKeysRaised(original: string, patched: string): string {
     let mended: string[] = [];
     compareLines(original, patched).forEach(({ kind, lines }, index, runs) => {
+        if (kind === 'removed') return;
         const isInsertion = kind === 'added' && runs[index - 1]?.kind !== 'removed';
         const newKeys = isInsertion ? takeWhile(lines, isKeyLine) : [];
         const lastInUse = newKeys.length > 0 ? mended.findLastIndex((line) => !isFiller(line)) : -1;
