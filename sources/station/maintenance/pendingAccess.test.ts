@@ -78,3 +78,15 @@ it('sends nothing to a host that the station has since been moved from', async (
     await pass(5000);
     expect(app.services.network.requests.filter(({ host }) => host.startsWith('old.test'))).toEqual([]);
 });
+
+it('stops short of the lockout when the refusals of a pending login are lost', async () => {
+    const app = await withPendingPassword('changed again elsewhere');
+    const { answer } = app.standIn;
+    app.standIn.answer = async (request) => {
+        const reply = await answer(request);
+        return request.body.endsWith('password=changed') ? null : reply;
+    };
+    app.simulator.power.restart(500);
+    await pass(300_000);
+    expect(app.standIn.gate.failures).toBe(3);
+});

@@ -100,6 +100,15 @@ describe('FlowStation', () => {
         expect(await again.connection().driver.whitelist.read()).toMatchObject({ entries: FLEET, enforced: false });
     });
 
+    it('loses no entry kept on the phone to a list that another client posts', async () => {
+        const { edit, read, simulator } = await open('flowstation');
+        await edit({ add: [1, 2] });
+        simulator.whitelist.override([2, 3]);
+        await edit({ remove: [2] });
+        await edit({ enforced: false });
+        expect(await read()).toMatchObject({ entries: [1, 3] });
+    });
+
     it('keeps its list when the phone cannot store the entries', async () => {
         const { edit, services, simulator } = await open('flowstation', { issi_whitelist: FLEET });
         const { set } = services.storage;

@@ -1,8 +1,9 @@
-import { noop } from 'es-toolkit';
+import { difference, noop } from 'es-toolkit';
 import { z } from 'zod';
 import { patchConfig } from '@/station/config/document';
+import { ascendingSet } from '@/station/link/decoding';
 import type { ConfigControl, StationConfig } from '@/station/model/config';
-import { identitySchema } from '@/station/model/identity';
+import { identitySchema, type Issi } from '@/station/model/identity';
 import type { Whitelist, WhitelistControl, WhitelistSetting, WhitelistWrite } from '@/station/model/whitelist';
 import { guardWhitelist } from '@/station/whitelist/control';
 import { entriesSchema, listEdit, modeEdit, restricts, securityIn } from '@/station/whitelist/securityKeys';
@@ -17,7 +18,7 @@ interface Reading {
 }
 
 const PARKED = 'parkedWhitelist';
-const PARKED_FORMAT = { version: 1, schema: z.array(identitySchema).readonly() };
+const PARKED_FORMAT = { version: 1, schema: z.array(identitySchema) };
 
 // Its `enabled` means only that the list is not empty.
 const runningList = z.object({ issi_whitelist: entriesSchema }).transform((reply) => reply.issi_whitelist);
@@ -26,6 +27,8 @@ const runningList = z.object({ issi_whitelist: entriesSchema }).transform((reply
 export function createWhitelist(wire: FlowWire, config: ConfigControl): WhitelistControl {
     const { api, records } = wire;
     const runningModeFor = trackRunningMode(wire);
+    const readParked = async (): Promise<Issi[]> => (await records.read(PARKED, PARKED_FORMAT)) ?? [];
+    const park = (entries: Issi[]): Promise<void> => records.write(PARKED, PARKED_FORMAT, ascendingSet(entries));
 
     async function read(): Promise<Reading> {
         const file = await config.read();
@@ -36,7 +39,7 @@ export function createWhitelist(wire: FlowWire, config: ConfigControl): Whitelis
         const inForce = restricts({ mode, entries: running });
 
         if (mode === 'auto' && stored.mode === 'auto') {
-            const entries = inForce ? running : ((await records.read(PARKED, PARKED_FORMAT)) ?? []);
+            const entries = inForce ? running : await readParked();
             return { file, whitelist: { entries, inForce, enforced: inForce, switching: 'byEntries' } };
         }
         const entries = inForce ? running : stored.entries;
@@ -44,13 +47,15 @@ export function createWhitelist(wire: FlowWire, config: ConfigControl): Whitelis
     }
 
     async function writeByEntries({ entries, enforced }: WhitelistSetting, before: Reading): Promise<WhitelistWrite> {
+        // Another client's list hides what was parked before it, but does not erase it.
+        const hidden = difference(await readParked(), before.whitelist.entries);
         if (enforced) {
             const written = await postList(wire, config, before.file, entries);
-            await records.remove(PARKED).catch(noop);
+            await park(hidden).catch(noop);
             return written;
         }
         // Saved first, so that the entries are never in neither place.
-        await records.write(PARKED, PARKED_FORMAT, entries);
+        await park([...hidden, ...entries]);
         return before.whitelist.inForce ? postList(wire, config, before.file, []) : 'saved';
     }
 
