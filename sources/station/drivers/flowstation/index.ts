@@ -7,7 +7,7 @@ import { translateCallFrames } from './callFeed';
 import { createCallsigns } from './callsigns';
 import { capabilitiesOf } from './capabilities';
 import { createConfig } from './config';
-import { createEmergencies, toEmergency } from './emergencies';
+import { createEmergencies, emergenciesOf } from './emergencies';
 import { flowFrames, type FlowWire } from './frames';
 import { readIdentity, type FlowIdentity } from './identity';
 import { createInstruments } from './instruments';
@@ -43,7 +43,7 @@ function translateSnapshots(wire: FlowWire): void {
             capabilities: capabilitiesOf(wire.identity()),
             status: statusOf(frame),
             calls: callsOf(frame),
-            emergencies: frame.emergencies.map(toEmergency),
+            emergencies: emergenciesOf(frame, wire),
             ...radiosOf(frame),
         };
         wire.emit({ type: 'snapshot', snapshot });
