@@ -16,14 +16,18 @@ export interface SdsComposer {
     send: StationCommand<[to: Issi]>;
 }
 
-function describeProblem({ problem, unsupported }: SdsDraft): string | null {
+export function describeProblem({ problem, unsupported }: SdsDraft): string | null {
     if (problem === 'tooLong') return words.radios.sds.tooLong(MAX_SDS_LENGTH);
     return problem === 'unsupported' ? words.radios.sds.unsupported(unsupported.join(' ')) : null;
 }
 
-export function useSdsComposer(onSent?: (to: Issi) => void): SdsComposer {
+export function counterOf({ length }: SdsDraft): string {
+    return `${length}/${MAX_SDS_LENGTH}`;
+}
+
+export function useSdsComposer(onSent?: (to: Issi) => void, initialText = ''): SdsComposer {
     const { driver } = useConnection();
-    const [text, setText] = useState('');
+    const [text, setText] = useState(initialText);
     const draft = prepareSds(text, useCapabilities().sdsAlphabet);
 
     const command = useStationCommand(async (to: Issi) => {
@@ -35,7 +39,7 @@ export function useSdsComposer(onSent?: (to: Issi) => void): SdsComposer {
     return {
         text,
         setText,
-        counter: `${draft.length}/${MAX_SDS_LENGTH}`,
+        counter: counterOf(draft),
         error: describeProblem(draft),
         send: { ...command, disabled: command.disabled || draft.problem !== null },
     };

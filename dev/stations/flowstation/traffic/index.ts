@@ -1,24 +1,10 @@
-import { identityIn } from '../fields';
 import type { FlowServer } from '../flowServer';
+import { serveLastHeard } from './lastHeard';
+import { serveLiveSds } from './liveSds';
+import { serveSds } from './sds';
 
 export function serveTraffic(server: FlowServer): void {
-    const { audience, journal, simulator } = server;
-    audience.addToSnapshot(() => ({ last_heard: [] }));
-
-    simulator.events.on('message', ({ message }) => {
-        const text = message.text.replace(/[^\t -~]/g, '').trim();
-        audience.send({
-            dest_issi: message.to,
-            direction: 'tx',
-            is_group: false,
-            protocol_id: 130,
-            source_issi: message.from,
-            text,
-            type: 'sds_log',
-        });
-    });
-    server.command('sds', (command) => {
-        const to = identityIn(command, 'dest_issi', journal);
-        if (to !== null && typeof command.message === 'string') simulator.traffic.send(to, command.message);
-    });
+    serveSds(server);
+    serveLastHeard(server);
+    serveLiveSds(server);
 }

@@ -11,6 +11,8 @@ export interface StationClock {
     fromStamp(stamp: string): Instant | null;
     /** Dates entries whose `ts` is a time of day, by walking back across midnights. Give them oldest first. */
     dateEntries<Entry extends { ts: string }>(oldestFirst: readonly Entry[]): (Entry & { at: Instant })[];
+    /** What the station's clock shows, read as if it were UTC. Only its time of day is certain. */
+    wallTime(): number;
     /** Calls back when times converted so far turn out to be wrong. */
     onCorrected(listener: () => void): void;
 }
@@ -22,11 +24,21 @@ const DAY_MS = 24 * HOUR_MS;
 const LATENESS_MS = 30_000;
 /** A time of day up to this far ahead is taken for a fast clock, not for yesterday. */
 const DRIFT_MS = 10 * MINUTE_MS;
+const ZONE_STEP_MS = 15 * MINUTE_MS;
+const ROUNDING_MS = 2000;
 const LEAD_FORMAT = { version: 1, schema: z.number().nullable() };
 
 const withinDay = (ms: number): number => ((ms % DAY_MS) + DAY_MS) % DAY_MS;
-const timeOfDay = (ts: string): number => Date.parse(`1970-01-01T${ts}Z`);
 const phoneZone = (): number => -new Date().getTimezoneOffset() * MINUTE_MS;
+
+/** Reads a stamp as if it were UTC, so that it never shifts. Gives NaN for anything else. */
+export function wallTimeOf(stamp: string): number {
+    return Date.parse(`${stamp.replace(' ', 'T')}Z`);
+}
+
+export function timeOfDay(ts: string): number {
+    return wallTimeOf(`1970-01-01 ${ts}`);
+}
 
 /** How far a wall clock that showed `ts` at that instant is ahead of UTC. Zones span over a day, so two may fit. */
 function leadOf(ts: string, at: Instant): number | undefined {
@@ -63,7 +75,9 @@ function zoneFromRegistrations(snapshot: FlowFrame<'snapshot'>): number | undefi
     const registrations = snapshot.ms.flatMap(({ issi, registered_at }) =>
         registered_at === null ? [] : [{ line: `MS ${issi} registered`, at: registered_at * 1000 }],
     );
-    return leadFromLog(snapshot, registrations.sort((a, b) => b.at - a.at).slice(0, 1));
+    const lead = leadFromLog(snapshot, registrations.sort((a, b) => b.at - a.at).slice(0, 1)) ?? NaN;
+    const zone = Math.round(lead / ZONE_STEP_MS) * ZONE_STEP_MS;
+    return Math.abs(lead - zone) < ROUNDING_MS ? zone : undefined;
 }
 
 /** Create it before anything else listens for frames, so that it has read each snapshot first. */
@@ -72,11 +86,14 @@ export function createStationClock({ frames, records }: Wire<typeof flowFrames>)
     const listeners: (() => void)[] = [];
     let measured: number | undefined;
     let zone: number | undefined;
-    const lead = (): number => measured ?? zone ?? remembered.getState() ?? phoneZone();
+    let guess: number | undefined;
+    const lead = (): number => measured ?? zone ?? remembered.getState() ?? guess ?? phoneZone();
 
     frames.on('snapshot', (snapshot) => {
         measured = leadFromAges(snapshot) ?? measured;
         zone = zoneFromRegistrations(snapshot) ?? zone;
+        // At the first connection, the latest login is most likely the app's own.
+        guess ??= leadFromLog(snapshot, [{ line: 'Dashboard: login OK', at: Date.now() }]);
     });
     frames.on('log', ({ ts }) => {
         const sample = leadOf(ts, Date.now());
@@ -90,7 +107,7 @@ export function createStationClock({ frames, records }: Wire<typeof flowFrames>)
 
     return {
         fromStamp(stamp) {
-            const wallTime = Date.parse(`${stamp.replace(' ', 'T')}Z`);
+            const wallTime = wallTimeOf(stamp);
             return Number.isNaN(wallTime) ? null : Math.min(wallTime - lead(), Date.now());
         },
         dateEntries(oldestFirst) {
@@ -102,6 +119,7 @@ export function createStationClock({ frames, records }: Wire<typeof flowFrames>)
             });
             return newestFirst.reverse();
         },
+        wallTime: () => Date.now() + lead(),
         onCorrected: (listener) => void listeners.push(listener),
     };
 }

@@ -1,0 +1,32 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useLive } from '@/hooks/useLive';
+import type { Occurrence } from '@/station/model/traffic';
+import type { Archive } from '@/station/traffic/archive';
+import { createSearch, holdAll, type Found } from '@/station/traffic/search';
+
+const PAGE_SIZE = 60;
+
+/** The newest matches in the device's history, a page at a time. Keep both arguments stable. */
+export function useSearch<Entry extends Occurrence>(
+    archives: readonly Archive<Entry>[],
+    matches?: (entry: Entry) => boolean,
+): Found<Entry> & { showMore(): void } {
+    const search = useMemo(() => createSearch(archives, matches), [archives, matches]);
+    const [depth, setDepth] = useState({ search, wanted: PAGE_SIZE });
+    const wanted = depth.search === search ? depth.wanted : PAGE_SIZE;
+    const found = useLive({ subscribe: search.subscribe, getState: () => search.find(wanted) });
+    const hasMore = found.extent === 'more';
+
+    useEffect(() => holdAll(archives), [archives]);
+    useEffect(() => {
+        const superseded = new AbortController();
+        void search.load(wanted, superseded.signal);
+        return () => superseded.abort();
+    }, [search, wanted]);
+
+    const showMore = useCallback(() => {
+        if (hasMore) setDepth({ search, wanted: wanted + PAGE_SIZE });
+    }, [hasMore, search, wanted]);
+
+    return { ...found, showMore };
+}

@@ -1,0 +1,67 @@
+import { partition, sumBy } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+import type { StationCore } from '@/station/core';
+import type { Issi } from '@/station/model/identity';
+import { MESSAGE_STATUSES, type Message } from '@/station/model/traffic';
+import type { Readable } from '@/storage/readable';
+import type { Records } from '@/storage/records';
+import { RECENT_CHUNKS } from './archive';
+import type { Bookmarks } from './bookmarks';
+import { keptMessage, type KeptMessage } from './formats';
+import { keepHistory, type End, type History } from './history';
+
+export const KEPT_TEXTS = 50_000;
+const KEPT_REPORTS = 5000;
+
+/** The messages on the device. Reports have a history of their own, so that beacons cannot push texts out. */
+export interface Mailbox {
+    texts: History<KeptMessage>;
+    reports: History<KeptMessage>;
+    unread: Readable<number>;
+    /** One radio's texts, or everyone's. */
+    markRead(from?: Issi): void;
+    note(live: Message): void;
+    /** Gives what was missing. Only as `isNews` can that count as unread. */
+    merge(oldestFirst: readonly Message[], how: { end: End; isNews: boolean }): Promise<Message[]>;
+    saved(): Promise<unknown>;
+}
+
+const isText = ({ content }: Message): boolean => content === 'text';
+const progressOf = ({ status }: Message): number => (status ? MESSAGE_STATUSES.indexOf(status) : -1);
+
+/** A status only moves on, since a log can know less than the live events did. */
+function news(kept: KeptMessage, later: KeptMessage): Partial<KeptMessage> {
+    return progressOf(later) > progressOf(kept) ? { status: later.status } : {};
+}
+
+function toKept(message: Message, isNews: boolean): KeptMessage {
+    return { ...message, isUnread: isNews && isText(message) && message.direction === 'in' };
+}
+
+export function keepMailbox(core: StationCore, records: Records, bookmarks: Bookmarks): Mailbox {
+    const shared = { schema: keptMessage, bookmarks, news };
+    const texts = keepHistory(core, { ...shared, records: records.folder('texts'), capacity: KEPT_TEXTS });
+    const reports = keepHistory(core, { ...shared, records: records.folder('reports'), capacity: KEPT_REPORTS });
+    const unread = createStore(() => 0);
+
+    texts.subscribe(({ chunks }) => {
+        unread.setState(sumBy(chunks.slice(0, RECENT_CHUNKS).flat(), ({ isUnread }) => Number(isUnread)));
+    });
+
+    return {
+        texts,
+        reports,
+        unread,
+        markRead: (from) =>
+            texts.revise((kept) =>
+                kept.isUnread && kept.from === (from ?? kept.from) ? { ...kept, isUnread: false } : kept,
+            ),
+        note: (live) => void (isText(live) ? texts : reports).note(toKept(live, true)),
+        async merge(oldestFirst, { end, isNews }) {
+            const kept = oldestFirst.map((message) => toKept(message, isNews));
+            const [loggedTexts, loggedReports] = partition(kept, isText);
+            return (await Promise.all([texts.merge(loggedTexts, end), reports.merge(loggedReports, end)])).flat();
+        },
+        saved: () => Promise.all([texts.saved(), reports.saved()]),
+    };
+}

@@ -1,0 +1,57 @@
+import type { Occurrence } from '@/station/model/traffic';
+
+const DAY_MS = 86_400_000;
+/** The log's times come in whole seconds. */
+const ROUNDING_MS = 1500;
+/** A live event can arrive this long after the station logged it. */
+const LATENESS_MS = 30_000;
+
+export const placeInLog = ({ stationTime, fingerprint }: Occurrence): string => `${stationTime} ${fingerprint}`;
+
+/** By time of day, since the date on a station's clock cannot be told from its live events. */
+function timeApart(one: Occurrence, other: Occurrence): number {
+    const apart = Math.abs(one.stationTime - other.stationTime) % DAY_MS;
+    return Math.min(apart, DAY_MS - apart);
+}
+
+export function mayBeSame(one: Occurrence, other: Occurrence): boolean {
+    return one.fingerprint === other.fingerprint && timeApart(one, other) <= LATENESS_MS;
+}
+
+type Pairing = (own: Occurrence, logged: Occurrence) => boolean;
+
+/** Surest first, so that a late entry cannot take the place of a punctual one. */
+const PAIRINGS: Pairing[] = [
+    (own, logged) => own.isFromLog && own.stationTime === logged.stationTime,
+    (own, logged) => !own.isFromLog && timeApart(own, logged) <= ROUNDING_MS,
+    (own, logged) => !own.isFromLog && timeApart(own, logged) <= LATENESS_MS,
+];
+
+interface Reconciled<Kept, Logged> {
+    /** The log's entry for each kept one that it has. */
+    twins: Map<Kept, Logged>;
+    missing: Logged[];
+}
+
+/** Pairs a station's log with what is kept, one to one, so that identical entries all count. Both are oldest first. */
+export function reconcile<Kept extends Occurrence, Logged extends Occurrence>(
+    kept: readonly Kept[],
+    log: readonly Logged[],
+): Reconciled<Kept, Logged> {
+    const unpaired = new Map(log.map(({ fingerprint }): [string, Kept[]] => [fingerprint, []]));
+    for (const own of kept) unpaired.get(own.fingerprint)?.push(own);
+    const twins = new Map<Kept, Logged>();
+
+    function leftAfterPairing(entries: readonly Logged[], fits: Pairing): Logged[] {
+        return entries.filter((logged) => {
+            const candidates = unpaired.get(logged.fingerprint) ?? [];
+            const index = candidates.findIndex((own) => fits(own, logged));
+            const [twin] = index < 0 ? [] : candidates.splice(index, 1);
+            if (twin) twins.set(twin, logged);
+            return !twin;
+        });
+    }
+
+    const missing = PAIRINGS.reduce(leftAfterPairing, [...log]);
+    return { twins, missing };
+}
