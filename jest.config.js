@@ -7,7 +7,7 @@ const shared = {
         '<rootDir>/test/native/setup.js',
     ],
     transformIgnorePatterns: [
-        '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@decimalturn|uuid|path-to-regexp|react-error-boundary))',
+        '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@decimalturn|uuid|fast-bmp|iobuffer|path-to-regexp|react-error-boundary))',
         '/node_modules/@react-native/babel-preset/',
     ],
 };

@@ -4,5 +4,10 @@ import { defineConfig } from 'vitest/config';
 // Plain TypeScript runs here. Tests that need React Native end in .test.tsx and run under Jest.
 export default defineConfig({
     resolve: { alias: { '@': fileURLToPath(new URL('./sources', import.meta.url)) } },
-    test: { include: ['{sources,dev,test}/**/*.test.ts'], testTimeout: 60_000, pool: 'threads' },
+    test: {
+        include: ['{sources,dev,test}/**/*.test.ts'],
+        setupFiles: ['test/support/setup.ts'],
+        testTimeout: 60_000,
+        pool: 'threads',
+    },
 });

@@ -6,6 +6,7 @@ import { DialogHost } from '@/dialogs/DialogHost';
 import { createDialogStack, DialogsContext } from '@/dialogs/dialogs';
 import { ConnectionContext } from '@/hooks/useConnection';
 import { useRuntime } from '@/hooks/useRuntime';
+import { usePermissionOffer } from '@/screens/alerts/usePermissionOffer';
 import { EmergencyBanner } from '@/screens/emergencies/EmergencyBanner';
 
 export function Shell(): ReactNode {
@@ -13,6 +14,7 @@ export function Shell(): ReactNode {
     const connection = useContext(ConnectionContext);
     const [dialogs] = useState(createDialogStack);
 
+    usePermissionOffer(dialogs);
     // A question about one station must not be answered for another.
     useEffect(() => current.subscribe(dialogs.dismissAll), [current, dialogs]);
 
