@@ -1,4 +1,4 @@
-import { minBy, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { z } from 'zod';
 import type { Wire } from '@/station/link/wire';
 import type { Instant } from '@/station/model/identity';
@@ -40,11 +40,14 @@ export function timeOfDay(ts: string): number {
     return wallTimeOf(`1970-01-01 ${ts}`);
 }
 
-/** How far a wall clock that showed `ts` at that instant is ahead of UTC. Zones span over a day, so two may fit. */
+/** How far a wall clock that showed `ts` at that instant is ahead of UTC. */
 function leadOf(ts: string, at: Instant): number | undefined {
-    const lead = withinDay(timeOfDay(ts) - at);
-    const zones = [lead, lead - DAY_MS].filter((zone) => zone > -11.5 * HOUR_MS && zone < 14.5 * HOUR_MS);
-    return minBy(zones, (zone) => Math.abs(zone - phoneZone()));
+    const east = withinDay(timeOfDay(ts) - at);
+    const west = east - DAY_MS;
+    if (Number.isNaN(east)) return undefined;
+    // Near the date line two zones show the same time. The phone's own is likelier, and then the more populous.
+    const phones = [east, west].find((lead) => Math.abs(lead - phoneZone()) < HOUR_MS);
+    return phones ?? (east < 13.5 * HOUR_MS ? east : west);
 }
 
 /** Compares the log line of each happening with the time that the snapshot gives for it. */
