@@ -1,5 +1,6 @@
 import { memo, useState } from 'react';
 import { AppText } from '@/components/AppText';
+import { Glyph } from '@/components/Glyph';
 import { PanelRow, type PanelRowProps } from '@/components/PanelRow';
 import { PanelSection } from '@/components/PanelSection';
 import { useConnection } from '@/hooks/useConnection';
@@ -68,7 +69,12 @@ export const TimelinePanel = memo(function TimelinePanel() {
                 />
             ))}
             {entries.length > shown && (
-                <PanelRow effect="acts" title={labels.older} onPress={() => setShown(shown + MORE_ROWS)} />
+                <PanelRow
+                    effect="acts"
+                    title={labels.older}
+                    value={<Glyph name="chevron-down" size={18} ink="faint" />}
+                    onPress={() => setShown(shown + MORE_ROWS)}
+                />
             )}
         </PanelSection>
     );

@@ -5,11 +5,7 @@ import { useConnection } from '@/hooks/useConnection';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsVisible } from '@/hooks/useIsVisible';
 import { ScreenFrame } from '@/screens/frame/ScreenFrame';
-import { Columns } from '@/screens/shared/Columns';
-import { LiveValues } from '@/screens/shared/LiveValues';
-import { Plots } from './Plots';
-import { QualityPanel } from './QualityPanel';
-import { SdrPanel } from './SdrPanel';
+import { RfPanels } from './RfPanels';
 import { SilenceNotice } from './SilenceNotice';
 import { useMeters } from './useScope';
 
@@ -25,15 +21,7 @@ export function RfScreen(): ReactNode {
             <PageScroll wide>
                 {isOnline && <SilenceNotice />}
                 <Dimmed value={!isOnline || !isFlowing}>
-                    <Plots />
-                    <Columns
-                        first={<QualityPanel />}
-                        second={
-                            <LiveValues>
-                                <SdrPanel />
-                            </LiveValues>
-                        }
-                    />
+                    <RfPanels />
                 </Dimmed>
             </PageScroll>
         </ScreenFrame>

@@ -6,8 +6,6 @@ import { peakBins, strongestPoint, type SpectrumPoint, type Tuning } from './spe
 
 export const WATERFALL_ROWS = 60;
 const WATERFALL_COLUMNS = 256;
-/** A figure that changed with every frame could not be read. */
-const FRAMES_PER_READOUT = 5;
 
 type Levels = readonly number[];
 
@@ -18,6 +16,7 @@ export interface Picture {
     serial: number;
     /** The same object for as long as the station stays on its frequency. */
     tuning: Tuning | null;
+    /** Renewed with the meters, because a figure that changed with every frame could not be read. */
     strongest: SpectrumPoint | null;
     /** The highest level of each bin. Null while peak hold is off. */
     peaks: Levels | null;
@@ -35,7 +34,7 @@ export interface PictureControls {
 interface PictureKeeper {
     picture: Readable<Picture>;
     controls: PictureControls;
-    draw(frame: RfFrame): void;
+    draw(frame: RfFrame, renewsReadout: boolean): void;
     /** Frames were missed, so the waterfall's rows would no longer be evenly spaced in time. */
     interrupt(): void;
     wipe(): void;
@@ -58,7 +57,7 @@ function withFrame({ serial, tuning, strongest, peaks, waterfall }: Picture, fra
         frame,
         serial: serial + 1,
         tuning: tuning ?? { centerHz: frame.centerHz, spanHz: frame.spanHz },
-        strongest: serial % FRAMES_PER_READOUT === 0 ? strongestPoint(frame) : strongest,
+        strongest: strongest ?? strongestPoint(frame),
         peaks: peaks && levels.map((level, bin) => Math.max(level, peaks[bin] ?? level)),
         waterfall: waterfall && [row(), ...waterfall.slice(0, WATERFALL_ROWS - 1)],
         frozenAt: null,
@@ -70,14 +69,14 @@ export function keepPicture(): PictureKeeper {
     let drawnAt = 0;
     let wasInterrupted = false;
 
-    function draw(frame: RfFrame): void {
+    function draw(frame: RfFrame, renewsReadout: boolean): void {
         let before = store.getState();
         if (before.frozenAt !== null) return;
         if (before.frame && !isSameAxis(before.frame, frame)) before = wiped(before);
         if (wasInterrupted) before = { ...before, waterfall: before.waterfall && [] };
         wasInterrupted = false;
         drawnAt = Date.now();
-        store.setState(withFrame(before, frame), true);
+        store.setState(withFrame(renewsReadout ? { ...before, strongest: null } : before, frame), true);
     }
 
     function toggleFreeze(): void {

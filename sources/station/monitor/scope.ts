@@ -64,21 +64,29 @@ export function createScope({ driver }: StationCore): Scope {
     const { picture, controls, draw, interrupt, wipe } = keepPicture();
     const meters = createStore(() => IDLE);
     let heard: Heard = { quietSeconds: 0 };
-    const publish = (): void => meters.setState((before) => metersOf(before, heard), true);
+    let isDue = false;
+
+    function publish(): void {
+        isDue = false;
+        meters.setState((before) => metersOf(before, heard), true);
+    }
 
     function receive({ frame, ...figures }: RfReport): void {
         Object.assign(heard, figures, frame && { frameAt: Date.now(), quietSeconds: 0 });
+        if (!frame) return;
         const { feed, quality } = meters.getState();
-        const resumes = frame && feed !== 'live';
-        if (resumes) interrupt();
-        if (frame) draw(frame);
-        if (resumes || (figures.quality && !quality)) publish();
+        if (feed !== 'live') interrupt();
+        if (feed !== 'live' || (heard.quality && !quality)) isDue = true;
+        draw(frame, isDue);
+        if (isDue) publish();
     }
 
+    /** While frames flow, the meters wait for the next one, so that both cost one render. */
     function tick(): void {
         if (!isOnline(driver.link)) return;
         heard.quietSeconds += 1;
-        publish();
+        if (heard.quietSeconds >= SILENT_AFTER_S) publish();
+        else isDue = true;
     }
 
     function forget(): void {

@@ -47,7 +47,7 @@ export const instruments = {
         constellation: {
             title: 'Constellation',
             axes: 'Q against I',
-            ideal: 'The rings are centred on the eight ideal π/4-DQPSK points.',
+            ideal: 'Rings mark the ideal π/4-DQPSK points.',
             summary: 'I/Q scatter of the latest symbols over the eight ideal points. EVM gives their spread',
         },
         quality: {
@@ -87,7 +87,7 @@ export const instruments = {
         gauges: {
             voltage: 'Voltage',
             current: 'Current',
-            power: 'Power',
+            power: 'Total power',
             cpuTemperature: 'CPU temperature',
             sdrTemperature: 'SDR temperature',
         },

@@ -1,14 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 import { SIDE } from './scales';
 
 const VIEW_BOX = `0 0 ${SIDE} ${SIDE}`;
+const OVERLAY = { position: 'absolute', pointerEvents: 'none' } as const;
 
 /** Fills its plot. A phone repaints a whole SVG for any change in it, so what moves gets a layer of its own. */
 export function Layer({ children }: PropsWithChildren): ReactNode {
     return (
-        <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="none" style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="none" style={OVERLAY}>
             {children}
         </Svg>
     );

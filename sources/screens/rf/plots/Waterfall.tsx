@@ -1,6 +1,7 @@
-import { mapValues, range, uniq } from 'es-toolkit';
-import { memo, useContext, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { Image, View } from 'react-native';
+import { mapValues, range } from 'es-toolkit';
+import { memo, useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { G, Image } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { Dimmed } from '@/components/dimming';
@@ -8,38 +9,63 @@ import { Column, Row } from '@/components/Flex';
 import { WATERFALL_ROWS } from '@/station/monitor/picture';
 import { words } from '@/text';
 import { formatReading } from '@/text/format';
-import { WATERFALL_RAMPS } from '@/theme/plots';
+import { WATERFALL_RAMPS, type Rgb } from '@/theme/plots';
 import { usePicture } from '../useScope';
 import { Gutter } from './Axes';
 import { FLOOR_DBFS } from './scales';
 import { paletteOf, waterfallBitmap } from './waterfallBitmap';
 
+interface StripProps {
+    rows: readonly (readonly number[])[];
+    palette: readonly Rgb[];
+    y: number;
+    height: number;
+}
+
 const { units, rf } = words.instruments;
 const AGE_LABELS = [rf.waterfall.newest, rf.waterfall.oldest];
 const PALETTES = mapValues(WATERFALL_RAMPS, paletteOf);
+const KEY = { rows: [range(FLOOR_DBFS, 0)], y: 0, height: 6 };
+const ROW_HEIGHT = 2;
+const STRIP_ROWS = 6;
 
-/** A phone shows nothing while it decodes an image, so the one before stays beneath it. */
-function Bitmaps({ palette }: { palette: number[] }): ReactNode {
-    const rows = usePicture(({ waterfall }) => waterfall);
-    const latest = useMemo(() => waterfallBitmap(rows ?? [], WATERFALL_ROWS, palette), [rows, palette]);
-    const shown = useRef(latest);
-    useEffect(() => {
-        shown.current = latest;
-    });
-    if (!latest) return null;
-    return uniq([shown.current ?? latest, latest]).map((uri) => (
-        <Image key={uri} source={{ uri }} resizeMode="stretch" fadeDuration={0} style={styles.bitmap} />
-    ));
+/** Its newest row settles what a strip shows, so it is encoded once. */
+const Strip = memo(
+    function Strip({ rows, palette, ...place }: StripProps) {
+        const href = waterfallBitmap(rows, palette);
+        return href && <Image href={href} width="100%" preserveAspectRatio="none" {...place} />;
+    },
+    (before, after) => before.rows[0] === after.rows[0] && before.palette === after.palette,
+);
+
+/**
+ * Each frame adds a strip of its newest rows, which overlaps the next by one, and slides the rest down. The strip of
+ * the frame before stays beneath it, because a phone shows nothing of an image while it decodes it.
+ */
+function Strips({ palette }: Pick<StripProps, 'palette'>): ReactNode {
+    const rows = usePicture(({ waterfall }) => waterfall) ?? [];
+    const serial = usePicture((picture) => picture.serial);
+    const ages = range(rows.length).filter((age) => age < 2 || (serial - age) % STRIP_ROWS === 0);
+    return (
+        <G transform={`translate(0 ${serial * ROW_HEIGHT})`}>
+            {ages.reverse().map((age) => {
+                const own = rows.slice(age, age + STRIP_ROWS + 1);
+                const y = (age - serial) * ROW_HEIGHT;
+                return <Strip key={y} rows={own} palette={palette} y={y} height={own.length * ROW_HEIGHT} />;
+            })}
+        </G>
+    );
 }
 
 export const Waterfall = memo(function Waterfall() {
     const palette = PALETTES[useContext(Dimmed) ? 'dimmed' : 'live'];
-    const key = waterfallBitmap([range(FLOOR_DBFS, 0, 2)], 1, palette) ?? undefined;
     return (
         <Column gap="xs">
             <Gutter labels={AGE_LABELS}>
                 <View accessible role="img" aria-label={rf.waterfall.summary(WATERFALL_ROWS)} style={styles.plot}>
-                    <Bitmaps palette={palette} />
+                    <Svg width="100%" height={WATERFALL_ROWS * ROW_HEIGHT}>
+                        <Strips palette={palette} />
+                    </Svg>
                 </View>
             </Gutter>
             <Gutter>
@@ -47,7 +73,11 @@ export const Waterfall = memo(function Waterfall() {
                     <AppText variant="monoCaption" ink="secondary">
                         {formatReading(FLOOR_DBFS, 0)}
                     </AppText>
-                    <Image source={{ uri: key }} resizeMode="stretch" style={styles.key} />
+                    <Column grow>
+                        <Svg width="100%" height={KEY.height}>
+                            <Strip {...KEY} palette={palette} />
+                        </Svg>
+                    </Column>
                     <AppText variant="monoCaption" ink="secondary">
                         {formatReading(0, 0, units.dbfs)}
                     </AppText>
@@ -58,7 +88,5 @@ export const Waterfall = memo(function Waterfall() {
 });
 
 const styles = StyleSheet.create((theme) => ({
-    plot: { height: 2 * WATERFALL_ROWS, backgroundColor: theme.colors.input },
-    bitmap: { position: 'absolute', width: '100%', height: '100%' },
-    key: { flex: 1, height: 6, borderRadius: 3 },
+    plot: { backgroundColor: theme.colors.input, pointerEvents: 'none' },
 }));

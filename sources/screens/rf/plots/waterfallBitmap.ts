@@ -1,45 +1,36 @@
 import { fromByteArray } from 'base64-js';
 import { range } from 'es-toolkit';
-import { GifWriter } from 'omggif';
+import { encode } from 'fast-bmp';
 import type { Rgb } from '@/theme/plots';
 import { depthOf } from './scales';
 
-const SHADES = 64;
-const HEADER_BYTES = 512;
+const SHADES = 128;
 
-const shaded = new WeakMap<readonly number[], number[]>();
-
-/** A row is drawn again with every frame, but shaded only once. */
-function shadesOf(row: readonly number[]): number[] {
-    const shades = shaded.get(row) ?? row.map((dbfs) => Math.round((1 - depthOf(dbfs)) * (SHADES - 1)));
-    shaded.set(row, shades);
-    return shades;
-}
-
-/** Blends a ramp into evenly spaced 0xRRGGBB shades. */
-export function paletteOf(ramp: readonly Rgb[]): number[] {
+/** Blends a ramp into evenly spaced shades. */
+export function paletteOf(ramp: readonly Rgb[]): Rgb[] {
     return range(SHADES).map((shade) => {
         const along = (shade / (SHADES - 1)) * (ramp.length - 1);
-        const [from = [], to = []] = [ramp[Math.floor(along)], ramp[Math.ceil(along)]];
-        const channels = from.map((start, channel) => start + ((to[channel] ?? start) - start) * (along % 1));
-        return channels.reduce((color, value) => (color << 8) | Math.round(value), 0);
+        const blend = (channel: 0 | 1 | 2): number => {
+            const [from = 0, to = 0] = [ramp[Math.floor(along)]?.[channel], ramp[Math.ceil(along)]?.[channel]];
+            return Math.round(from + (to - from) * (along % 1));
+        };
+        return [blend(0), blend(1), blend(2)];
     });
 }
 
-/** A pixel per level, as a GIF's data URI. Rows yet to come have the floor's shade. Null when there are none at all. */
-export function waterfallBitmap(
-    rows: readonly (readonly number[])[],
-    height: number,
-    palette: number[],
-): string | null {
+/** A pixel per level, as a data URI. Undefined when there is nothing to draw. */
+export function waterfallBitmap(rows: readonly (readonly number[])[], palette: readonly Rgb[]): string | undefined {
     const width = rows[0]?.length;
-    if (!width) return null;
+    if (!width) return undefined;
 
-    const blank = new Array<number>(width * (height - rows.length)).fill(0);
-    const pixels = new Array<number>().concat(...rows.map(shadesOf), blank);
-    // No pixel takes more than 12 bits.
-    const bytes = new Uint8Array(HEADER_BYTES + 2 * pixels.length);
-    const writer = new GifWriter(bytes, width, height, { palette });
-    writer.addFrame(0, 0, width, height, pixels);
-    return `data:image/gif;base64,${fromByteArray(bytes.subarray(0, writer.end()))}`;
+    const data = new Uint8Array(3 * width * rows.length);
+    let offset = 0;
+    for (const row of rows) {
+        for (const dbfs of row) {
+            const shade = palette[Math.round((1 - depthOf(dbfs)) * (SHADES - 1))];
+            for (let channel = 0; channel < 3; channel++) data[offset++] = shade?.[channel] ?? 0;
+        }
+    }
+    const bitmap = encode({ data, width, height: rows.length, channels: 3, bitsPerPixel: 24 });
+    return `data:image/bmp;base64,${fromByteArray(bitmap)}`;
 }

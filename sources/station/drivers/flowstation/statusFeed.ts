@@ -17,15 +17,19 @@ function toHealth({ domains, uptime_secs }: FlowFrame<'health'>): Health {
 export function translateStatusFrames(wire: FlowWire): (snapshot: FlowFrame<'snapshot'>) => StationStatus {
     let connected: boolean | null = null;
     let health: Health | null = null;
+    let hasBackhaul = false;
 
     function brew(): Brew | null {
         if (connected === null) return null;
         if (connected) return 'linked';
-        return health?.areas.backhaul?.detail === 'not configured' ? 'notConfigured' : 'down';
+        // A station without BREW reports it offline too, and only its health tells the two apart.
+        if (!health) return hasBackhaul ? 'down' : null;
+        return health.areas.backhaul?.detail === 'not configured' ? 'notConfigured' : 'down';
     }
 
     wire.frames.on('brew_status', (frame) => {
         connected = frame.connected;
+        hasBackhaul = true;
         wire.emit({ type: 'status', change: { brew: brew() } });
     });
     wire.frames.on('health', (frame) => {
@@ -35,6 +39,7 @@ export function translateStatusFrames(wire: FlowWire): (snapshot: FlowFrame<'sna
 
     return (snapshot) => {
         connected = snapshot.brew_online;
+        hasBackhaul ||= connected === true;
         health = snapshot.health && toHealth(snapshot.health);
         return {
             version: wire.identity()?.version ?? null,

@@ -1,0 +1,73 @@
+import { decode } from 'fast-bmp';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { dotsPath, tracePath } from './paths';
+import { frequencyTicks } from './scales';
+import { paletteOf, waterfallBitmap } from './waterfallBitmap';
+
+describe('a trace', () => {
+    it('runs from 0 dBFS at the top to −140 at the bottom, and stays inside the plot', () => {
+        expect(tracePath([6, -70, -140, -240], 100)).toBe('M0 0L1024 2048L2048 4096L3072 4096H4096');
+    });
+
+    it('is nothing for no bins, and a level line for constant ones', () => {
+        expect(tracePath([], 100)).toBe('');
+        expect(tracePath([-35], 100)).toBe('M0 1024H4096');
+        expect(tracePath(Array(512).fill(-35), 2)).toBe('M0 1024L2048 1024H4096');
+    });
+
+    it('keeps a spur of one bin, at its own frequency, however narrow the plot', () => {
+        fc.assert(
+            fc.property(fc.nat(511), fc.integer({ min: 1, max: 900 }), (bin, columns) => {
+                const points = tracePath(Array(512).fill(-105).with(bin, -35), columns).match(/\d+ \d+/g);
+                expect(points).toContain(`${bin * 8} 1024`);
+                expect(points).toHaveLength(Math.min(columns, 512));
+            }),
+        );
+    });
+});
+
+it('draws I to the right and Q upwards, out to 1.5', () => {
+    expect(
+        dotsPath([
+            [0, 0],
+            [0.75, 0],
+            [0, 0.75],
+            [-9, -9],
+        ]),
+    ).toBe('M2048 2048h1M3072 2048h1M2048 1024h1M0 4096h1');
+    expect(dotsPath([])).toBe('');
+});
+
+it('labels as many round frequencies as fit', () => {
+    const ticks = (spanHz, width) => frequencyTicks({ centerHz: 438_025_000, spanHz }, width);
+    expect(
+        ticks(600_000, 300)
+            .map(({ label }) => label)
+            .join(' '),
+    ).toBe('437.8 437.9 438.0 438.1 438.2 438.3');
+    expect(ticks(50_000, 200)).toEqual([
+        { label: '438.00', position: 0 },
+        { label: '438.02', position: 0.4 },
+        { label: '438.04', position: 0.8 },
+    ]);
+});
+
+it('gives the waterfall a pixel per level, with the newest row at the top', () => {
+    const palette = paletteOf([
+        [0, 0, 9],
+        [255, 100, 0],
+    ]);
+    const uri = waterfallBitmap(
+        [
+            [0, -140],
+            [-240, 12],
+        ],
+        palette,
+    );
+    const { width, height, data } = decode(Buffer.from(uri.split(',')[1], 'base64'));
+
+    expect([width, height]).toEqual([2, 2]);
+    expect([...data]).toEqual([255, 100, 0, 0, 0, 9, 0, 0, 9, 255, 100, 0]);
+    expect(waterfallBitmap([[]], palette)).toBeUndefined();
+});
