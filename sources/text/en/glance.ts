@@ -1,1 +1,83 @@
-export const glance = {};
+import { counted } from './counted';
+
+const emergencies = (count: number): string => (count === 1 ? 'Emergency' : `${count} emergencies`);
+
+export const glance = {
+    localNetworkReason: 'Tetrode connects to your base station on this network.',
+    asOf: (moment: string): string => `As of ${moment}`,
+    widget: {
+        name: 'Station',
+        description: 'Radios online, BREW, live calls and any emergency.',
+        noStation: 'No station',
+        noData: 'No data yet',
+        addStation: 'Tap to add one.',
+        connect: 'Tap to connect.',
+        radios: 'Radios',
+        calls: 'Calls',
+        radioCount: (count: number): string => counted(count, 'radio'),
+        callCount: (count: number): string => counted(count, 'call'),
+        brew: (state: string): string => `BREW ${state.toLowerCase()}`,
+        emergencies,
+        endedEmergencies: (count: number): string => `${emergencies(count)} ended`,
+        ages: { current: 'Age', stale: 'Stale', offline: 'Offline' },
+    },
+    follow: {
+        start: 'Follow',
+        stop: 'Unfollow',
+        speaking: (radio: string): string => `Speaker ${radio}`,
+        mayHaveEnded: 'may have ended',
+        channel: 'Followed call',
+        refused: {
+            title: 'The call cannot be shown',
+            message: 'Allow notifications and, on iPhone or iPad, Live Activities for Tetrode. Then follow it again.',
+            action: 'Open settings',
+        },
+    },
+    watching: {
+        section: 'With the screen off',
+        title: 'Keep watching',
+        states: {
+            off: 'Alerts stop when you leave the app or the screen goes off.',
+            idle: 'Starts when one of your stations is open.',
+            watching: 'Alerts go on with the screen off.',
+            noWifi: 'Paused until this phone is on Wi-Fi.',
+            rejected: 'Paused, because the station rejected the sign-in. Edit the station.',
+            stopped: 'The system stopped it. It starts again when you next open Tetrode.',
+        },
+        unheard: 'Notifications are off, so nothing can alert you.',
+        wifiOnly: { title: 'Only on Wi-Fi', subtitle: 'FlowStation streams about 100 MB an hour.' },
+        battery: {
+            title: 'Battery use',
+            subtitle: 'Set it to Unrestricted, or battery saving can cut the link.',
+        },
+        scope: 'Only the open station is watched.',
+        notice: (station: string): string => `Watching ${station}`,
+        online: 'Connected',
+        connecting: 'Connecting',
+        offline: 'Offline, trying again',
+        lastUpdate: (moment: string): string => `last update ${moment}`,
+        notWatching: (station: string): string => `Not watching ${station}`,
+        pausedChannel: 'Watching paused',
+        stop: 'Stop',
+        offer: {
+            title: 'Get alerts with the screen off',
+            body: 'Tetrode can stay connected in the background. FlowStation streams about 100 MB an hour, so by default it does this only on Wi-Fi.',
+            accept: 'Keep watching',
+            decline: 'No thanks',
+        },
+    },
+    openOnly: {
+        title: 'Tetrode watches only while it is open',
+        body: 'iOS suspends it when you leave it or lock the screen, and an emergency then raises no alert. iOS allows a brief check now and then, often hours apart.',
+        accept: 'See options',
+        decline: 'Got it',
+        bot: 'Bot alerts',
+        covered: 'Covered by bot alerts',
+        notCovered: 'Not covered by bot alerts',
+        botUnknown: 'Not known until the station answers.',
+    },
+    awake: {
+        title: 'Keep the screen awake',
+        subtitle: 'While Tetrode shows a station.',
+    },
+};
