@@ -4,18 +4,21 @@ import { v4 as uuid } from 'uuid';
 import type { Services } from '@/runtime/services';
 import { createDeviceAlerts } from './alerts';
 import { followAppState } from './appState';
-import { deviceFiles } from './files';
+import { createDeviceFiles } from './files';
 import { createDeviceGlance } from './glance';
 import { deviceNetwork } from './network';
+import { letTabletsTurn } from './orientation';
 import { deviceSecrets, deviceStorage } from './storage';
 
 export function createDeviceServices(): Services {
+    const inForeground = followAppState();
+    letTabletsTurn(inForeground);
     return {
         network: deviceNetwork,
         storage: deviceStorage,
         secrets: deviceSecrets,
-        files: deviceFiles,
-        inForeground: followAppState(),
+        files: createDeviceFiles(),
+        inForeground,
         alerts: createDeviceAlerts(),
         glance: createDeviceGlance(),
         callsignSourceFor: (driver) => driver.callsigns,
