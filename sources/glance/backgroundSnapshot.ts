@@ -1,0 +1,26 @@
+import type { Connection } from '@/station/connection';
+import type { StationHost } from '@/station/host';
+
+/** Settles when the link's current attempt has brought a snapshot or failed. The link bounds how long that takes. */
+function attemptEnded({ live, lifetime }: Connection): Promise<void> {
+    return new Promise((resolve) => {
+        function check(): void {
+            const { phase, retryAt } = live.link.getState();
+            if (phase !== 'online' && phase !== 'rejected' && retryAt === null && !lifetime.aborted) return;
+            unsubscribe();
+            resolve();
+        }
+        const unsubscribe = live.link.subscribe(check);
+        check();
+    });
+}
+
+/** Connects once, lets `report` deal with whatever was found, and closes. It never retries. */
+export async function takeSnapshot(host: StationHost, report: () => Promise<unknown>): Promise<void> {
+    await host.resumed;
+    const connection = host.current.getState();
+    if (!connection || connection.isDemo) return;
+
+    const release = host.holdLink();
+    await attemptEnded(connection).then(report).finally(release);
+}
