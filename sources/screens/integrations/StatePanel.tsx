@@ -21,7 +21,7 @@ export function StatePanel({ integration, children }: PropsWithChildren<{ integr
     const isOn = condition !== 'off';
 
     return (
-        <PanelSection title={words.integrations.kinds[kind].title} footer={why}>
+        <PanelSection title={words.integrations.kinds[kind].about} footer={why}>
             <PanelRow title={labels.title} value={<ToneTag label={label} tone={toneOf(condition)} />} />
             {isOn && isNotNil(server) && <PanelRow title={labels.server} subtitle={server} />}
             {isOn && isNotNil(activeCalls) && <PanelRow title={labels.activeCalls} value={String(activeCalls)} mono />}

@@ -13,18 +13,17 @@ const labels = words.integrations.form;
 
 /** Stays in sight under a long form, and is also where a save that only half worked says so. */
 export function SaveBar({ editor }: { editor: SettingsEditor }): ReactNode {
-    const { hasEdits, outcome, dismissOutcome, save, discard } = editor;
-    const warning = (outcome === 'notStored' || outcome === 'othersReset') && labels[outcome];
-    if (!hasEdits && !warning) return null;
+    const { hasEdits, caveat, dismissCaveat, save, discard } = editor;
+    if (!hasEdits && !caveat) return null;
 
     return (
         <View style={styles.bar}>
             <PageBar>
-                {warning && (
+                {caveat && (
                     <NoticeStrip
                         tone="warning"
-                        {...warning}
-                        action={{ label: words.common.dismiss, onPress: dismissOutcome }}
+                        {...labels[caveat]}
+                        action={{ label: words.common.dismiss, onPress: dismissCaveat }}
                     />
                 )}
                 {hasEdits && (

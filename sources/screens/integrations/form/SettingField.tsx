@@ -37,6 +37,7 @@ export const SettingField = memo(function SettingField({ control, name, spec, ha
 
     const asSecret = isSecret([name]) && {
         secret: true,
+        hint: hasSecret ? labels.secretHint : hint,
         placeholder: hasSecret ? labels.secretKept : labels.secretUnset,
     };
     return (

@@ -14,9 +14,9 @@ import { readSettings, typedSettingsOf, type TypedSettings } from './typedSettin
 export interface SettingsEditor {
     form: UseFormReturn<TypedSettings>;
     hasEdits: boolean;
-    /** Of the last save, until it is dismissed. */
-    outcome: SaveOutcome | null;
-    dismissOutcome(): void;
+    /** What the last save left undone, until it is dismissed. */
+    caveat: Exclude<SaveOutcome, 'saved'> | null;
+    dismissCaveat(): void;
     save: StationCommand<[]>;
     discard(): void;
 }
@@ -34,7 +34,7 @@ export function useSettingsForm(kind: IntegrationKind, query: UseQueryResult<Int
     const dialogs = useDialogs();
     const connection = useConnection();
     const offerRestart = useRestartOffer();
-    const [outcome, setOutcome] = useState<SaveOutcome | null>(null);
+    const [caveat, setCaveat] = useState<SettingsEditor['caveat']>(null);
     const integration = query.data;
 
     const form = useForm<TypedSettings>({
@@ -53,16 +53,16 @@ export function useSettingsForm(kind: IntegrationKind, query: UseQueryResult<Int
         if (isEmptyObject(changes)) return startOver();
         const result = await saveIntegration(connection, kind, changes);
         startOver((await query.refetch()).data);
-        setOutcome(result);
+        setCaveat(result === 'saved' ? null : result);
         if (result === 'saved') dialogs.toast(labels.saved);
-        if (result === 'needsRestart') void offerRestart(labels.needsRestart);
+        if (result === 'needsRestart' && (await offerRestart(labels.needsRestart.body))) setCaveat(null);
     }
 
     return {
         form,
-        outcome,
+        caveat,
         hasEdits: Object.values(form.formState.dirtyFields).some(Boolean),
-        dismissOutcome: () => setOutcome(null),
+        dismissCaveat: () => setCaveat(null),
         discard: () => startOver(),
         save: useStationCommand(() => form.handleSubmit(store, () => dialogs.toast(labels.mendFirst, 'danger'))()),
     };

@@ -4,7 +4,8 @@ const NOBODY_IF_ZERO = '0 means nobody.';
 export const form = {
     more: 'More settings',
     discard: 'Discard',
-    secretKept: 'Stored. Type to replace it.',
+    secretKept: 'Stored',
+    secretHint: 'Type a new one to replace it.',
     secretUnset: 'Not set',
     mendFirst: 'Correct the marked fields first.',
     tooLong: (limit: number): string => `That is more than ${limit.toLocaleString('en')} characters.`,
@@ -12,7 +13,10 @@ export const form = {
     badHost: 'Enter only a name or an IP address, with no scheme or port.',
     badAirport: 'Enter the four characters of an ICAO code, such as EDDF.',
     saved: 'Saved on the station',
-    needsRestart: 'The settings are saved, and take effect when the station restarts.',
+    needsRestart: {
+        title: 'Not in effect yet',
+        body: 'The settings are saved, and take effect when the station restarts.',
+    },
     notStored: {
         title: 'Applied, but not saved',
         body: 'The station could not write its config file, so the change is lost at its next restart. Check the file’s permissions.',

@@ -12,7 +12,7 @@ export const integrations = {
     absentBody: 'The station’s software or hardware does not offer it.',
     unknownKind: 'No such integration',
     seeAll: 'See all integrations',
-    unread: 'No answer',
+    unread: 'Not loaded',
     kinds: {
         bot: { title: 'Bot alerts', about: 'Telegram' },
         paging: { title: 'Paging', about: 'DAPNET' },
@@ -30,7 +30,7 @@ export const integrations = {
         registered: { label: 'Registered' },
         unregistered: { label: 'Not registered' },
         unknown: { label: 'Unknown' },
-        noEmergencies: { label: 'No emergencies' },
+        noEmergencies: { label: 'Partly on' },
         sendOnly: { label: 'Sending only', why: 'Receiving is switched off.' },
         failed: { label: 'Failed', why: 'Check the settings below, and the station’s internet connection.' },
         notRunning: {
@@ -70,7 +70,7 @@ export const integrations = {
         noToken: 'The station’s bot has no token yet.',
         noChats: 'The station’s bot has no chat to write to.',
         notConfigured:
-            'The config has no [emergency] table, so the station sends the bot no emergencies and drops them after 5 s.',
+            'The config has no [emergency] table, so the station sends the bot no emergencies and drops them after 5 seconds.',
         excluded: 'The config keeps emergencies from the bot.',
         needsRestart: 'The bot reports emergencies once the station has restarted.',
         unknown: 'Tetrode cannot tell whether this station’s bot reports emergencies.',
@@ -80,7 +80,7 @@ export const integrations = {
         mend: 'Turn on',
         mendTitle: 'Send emergencies to the bot?',
         mendMessage: 'This sets telegram_alert in the config’s emergency table, and takes effect after a restart.',
-        mendTimeout: 'An emergency then also lasts 30 s without a repeat, not 5 s.',
+        mendTimeout: 'An emergency then also lasts 30 seconds without a repeat, not 5.',
         mendAction: 'Apply',
         restart: 'Restart',
         tools: 'Try it',
