@@ -15,6 +15,7 @@ test('a pasted list kicks nobody until it is enforced, and a radio has its own s
     expect(simulator.radios.registered.size).toBe(12);
     await app.button('Enforce').click();
     await expect(app.toggle('Enforce whitelist')).toBeChecked();
+    await expect(app.button(/Add all registered radios/)).toBeHidden();
     expect(simulator.radios.registered.size).toBe(2);
 
     await app.open('/radios/2620003');

@@ -34,3 +34,18 @@ test('a call that starts under the question is warned of, and a lost station say
     await pass(115_000);
     expect(screen.getByText('Check station')).toBeTruthy();
 });
+
+test('a screen reader can set the brightness, and a station with no panel has no slider', async () => {
+    const { simulator } = await renderApp({ kind: 'token', width: 1180 });
+    await press('Maintenance');
+    fireEvent(screen.getByLabelText('Brightness'), 'valueChange', 80);
+    await pass();
+    expect(simulator.maintenance.brightness).toBe(80);
+
+    simulator.maintenance.brightness = null;
+    simulator.power.restart(500);
+    await pass();
+    await pass(2000);
+    await pass();
+    expect(screen.queryByLabelText('Brightness')).toBeNull();
+});

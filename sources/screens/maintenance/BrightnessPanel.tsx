@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { useTone } from '@/components/dimming';
@@ -15,7 +15,7 @@ import { formatReading } from '@/text/format';
 import { size } from '@/theme/metrics';
 
 const KEY = ['brightness'];
-const THUMB_HIGH = { height: size.target };
+const TOUCH_TARGET = { height: size.target };
 const labels = words.maintenance.brightness;
 
 export function BrightnessPanel(): ReactNode {
@@ -25,8 +25,10 @@ export function BrightnessPanel(): ReactNode {
     const query = useStationQuery({ key: KEY, read: ({ maintenance }) => maintenance.readBrightness() });
     // The slider holds its own position, so after a failure a new one puts the thumb back.
     const [failures, setFailures] = useState(0);
+    const isHeld = useRef(false);
 
     const send = useStationCommand(async (percent: number) => {
+        isHeld.current = false;
         try {
             await driver.maintenance.setBrightness(percent);
             queries.setQueryData(KEY, percent);
@@ -65,11 +67,14 @@ export function BrightnessPanel(): ReactNode {
                     tapToSeek
                     value={query.data}
                     disabled={send.disabled || send.busy}
+                    onSlidingStart={() => (isHeld.current = true)}
                     onSlidingComplete={send.run}
+                    // A screen reader moves the thumb without ever holding or releasing it.
+                    onValueChange={(percent) => !isHeld.current && send.run(percent)}
                     minimumTrackTintColor={tint}
                     maximumTrackTintColor={colors.faint}
                     thumbTintColor={tint}
-                    style={THUMB_HIGH}
+                    style={TOUCH_TARGET}
                 />
             </Column>
         </PanelSection>

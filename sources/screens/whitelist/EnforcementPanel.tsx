@@ -33,7 +33,7 @@ export function EnforcementPanel({ whitelist }: { whitelist: Whitelist }): React
                     action={{ label: words.maintenance.restart.action, onPress: () => offerRestart() }}
                 />
             )}
-            <PanelSection footer={isKeptOnPhone(whitelist) ? note : undefined}>
+            <PanelSection title={labels.access} footer={isKeptOnPhone(whitelist) ? note : undefined}>
                 <SwitchLine
                     title={labels.enforce}
                     subtitle={whoIsAdmitted(whitelist)}

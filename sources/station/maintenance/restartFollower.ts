@@ -6,7 +6,7 @@ import { isOnline } from '@/station/model/link';
 import type { StationStatus } from '@/station/model/status';
 import type { Readable } from '@/storage/readable';
 
-export type RestartOutcome =
+type RestartOutcome =
     | 'done'
     | 'timedOut'
     /** The station is back, but not in the state that was asked for. */
@@ -61,7 +61,11 @@ export function createRestartFollower({ driver: { link }, live, lifetime }: Stat
         replace({ cause: order.cause, stage: 'back', outcome });
         if (outcome !== 'done') return;
         const timer = setTimeout(dismiss, GOOD_NEWS_LASTS_MS);
-        cleanUp = () => clearTimeout(timer);
+        const unsubscribe = link.status.subscribe(() => !isOnline(link) && dismiss());
+        cleanUp = () => {
+            clearTimeout(timer);
+            unsubscribe();
+        };
     }
 
     function look(order: RestartOrder, askedAt: Instant): void {

@@ -22,6 +22,15 @@ describe.each(NETWORK_KINDS)('a followed restart of a %s station', (kind) => {
         expect(followed()).toBeNull();
     });
 
+    it('drops the good news when the station goes down again', async () => {
+        const { restarts, followed, simulator } = await open(kind);
+        await settled(restarts.restart());
+        await pass(3000);
+        simulator.power.halt();
+        await pass();
+        expect(followed()).toBeNull();
+    });
+
     it('does not wait out the link’s backoff', async () => {
         const { restarts, followed, simulator } = await open(kind);
         await settled(restarts.restart());

@@ -4,7 +4,7 @@ import { isKeptOnPhone, type Whitelist, type WhitelistWrite } from '@/station/mo
 import { MAX_ENTRIES } from './parseIssiList';
 import { NO_EFFECTS, planEdit, type WhitelistEdit, type WiderEffects } from './planEdit';
 
-export type EditOutcome = WhitelistWrite | 'unchanged' | 'declined' | 'tooMany';
+type EditOutcome = WhitelistWrite | 'unchanged' | 'declined' | 'tooMany';
 
 /** Makes the edit on the list as the station has it now, and only with the effects that the operator agreed to. */
 export async function editWhitelist(

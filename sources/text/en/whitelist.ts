@@ -2,6 +2,7 @@ import { counted } from './counted';
 
 export const whitelist = {
     title: 'Whitelist',
+    access: 'Access',
     enforce: 'Enforce whitelist',
     admits: {
         everyone: 'Any radio can register',
@@ -16,7 +17,7 @@ export const whitelist = {
         ends: 'Enforcement ends at the next restart.',
     },
     add: {
-        hint: 'One, or paste a list.',
+        hint: 'Type one, or paste a list.',
         registered: 'Add all registered radios',
         unlisted: (count: number): string => `${counted(count, 'radio')} not listed yet`,
         done: (count: number): string => `Added ${counted(count, 'radio')}`,

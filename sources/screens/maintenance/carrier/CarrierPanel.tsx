@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 import { Dimmed } from '@/components/dimming';
 import { Column } from '@/components/Flex';
 import { PanelRow } from '@/components/PanelRow';
 import { PanelSection } from '@/components/PanelSection';
-import { RowFrame } from '@/components/RowFrame';
 import { StepLadder } from '@/components/StepLadder';
 import { SwitchLine } from '@/components/SwitchLine';
 import { useDialogs } from '@/dialogs';
@@ -15,6 +15,7 @@ import type { CarrierOrder } from '@/station/model/maintenance';
 import type { Carrier } from '@/station/model/status';
 import { words } from '@/text';
 import { joinParts } from '@/text/format';
+import { space } from '@/theme/metrics';
 import { useIsSteady } from '../useIsSteady';
 import { useOutageConfirm } from '../useOutageConfirm';
 import { CarrierForm } from './CarrierForm';
@@ -79,14 +80,16 @@ export function CarrierPanel(): ReactNode {
                 />
             )}
             {(restart?.cause === 'carrierOn' || restart?.cause === 'carrierOff') && (
-                <RowFrame>
-                    <Dimmed value={false}>
-                        <Column grow>
-                            <StepLadder steps={carrierSteps(restart)} />
-                        </Column>
-                    </Dimmed>
-                </RowFrame>
+                <Dimmed value={false}>
+                    <Column style={styles.steps}>
+                        <StepLadder steps={carrierSteps(restart)} />
+                    </Column>
+                </Dimmed>
             )}
         </PanelSection>
     );
 }
+
+const styles = StyleSheet.create({
+    steps: { paddingVertical: space.lg, paddingHorizontal: space.xl },
+});
