@@ -20,7 +20,7 @@ test('a call that starts under the question is warned of, and a lost station say
     const configEdits = [{ path: ['cell_info', 'secondary_carrier'], value: 1522 }];
     const { simulator } = await renderApp({ kind: 'token', width: 1180, station: { configEdits } });
     await press('Maintenance');
-    fireEvent(screen.getByRole('switch', { name: 'Secondary carrier' }), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Secondary carrier'), 'valueChange', false);
     await pass();
     simulator.calls.start({ caller: 2620001, talkgroup: 91 });
     await pass();
