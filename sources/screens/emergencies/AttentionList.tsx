@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { CapsuleButton } from '@/components/CapsuleButton';
 import { Column } from '@/components/Flex';
 import { PanelRow } from '@/components/PanelRow';
@@ -28,7 +28,8 @@ function AllCalm(): ReactNode {
 export const AttentionList = memo(function AttentionList() {
     const { incidents } = useConnection();
     const dialogs = useDialogs();
-    const attention = useLive(incidents.attention);
+    // Deferred, so that drawing a new card never holds up the banner.
+    const attention = useDeferredValue(useLive(incidents.attention));
     const [shown, setShown] = useState(CARDS_AT_A_TIME);
     const endedIds = attention.filter(({ end }) => end).map(({ id }) => id);
 

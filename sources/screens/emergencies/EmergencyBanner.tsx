@@ -25,13 +25,13 @@ function Banner({ incident, others }: { incident: Incident; others: Incident[] }
     const { incidents, isDemo } = useConnection();
     const go = useGo();
     const dialogs = useDialogs();
-    const headline = headlineOf(incident, useRadioName(incident.issi));
+    const headline = headlineOf(incident, null);
     const title = isDemo ? words.alerts.demo(headline) : headline;
     const named = others.slice(0, OTHERS_NAMED).map(({ issi }) => issi ?? labels.unnamedRadio);
     const detail = joinParts(
         useIncidentState(incident),
-        formatMoment(incident.at),
-        others.length > 0 && labels.also(named, others.length - named.length),
+        useRadioName(incident.issi),
+        others.length > 0 ? labels.also(named, others.length - named.length) : formatMoment(incident.at),
     );
     const isAlarming = isActive(incident);
     const ink = isAlarming ? 'onStrong' : 'text';

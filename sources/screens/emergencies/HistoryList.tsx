@@ -1,15 +1,14 @@
 import { useDeferredValue, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
-import { AppText } from '@/components/AppText';
 import { BlankSlate } from '@/components/BlankSlate';
 import { FilterBox } from '@/components/FilterBox';
+import { Column } from '@/components/Flex';
 import { PageList } from '@/components/PageList';
 import { PageBar } from '@/components/PageScroll';
 import { useConnection } from '@/hooks/useConnection';
 import { useLive } from '@/hooks/useLive';
 import type { Incident } from '@/station/emergencies/incident';
 import { words } from '@/text';
-import { space } from '@/theme/metrics';
+import { ListHeading } from './ListHeading';
 import { PastIncidentRow } from './PastIncidentRow';
 import { searchHistory } from './searchHistory';
 
@@ -27,19 +26,20 @@ export function HistoryList({ children }: PropsWithChildren): ReactNode {
 
     const header = (
         <PageBar>
-            {children}
-            <AppText
-                role="heading"
-                aria-level={2}
-                variant="section"
-                ink="secondary"
-                style={styles.heading(Boolean(children))}
-            >
-                {labels.history}
-            </AppText>
-            {history.length > 0 && (
-                <FilterBox label={labels.search} placeholder={labels.searchHint} value={query} onChange={setQuery} />
-            )}
+            <Column gap="xl">
+                {children}
+                <Column gap="sm">
+                    <ListHeading title={labels.history} />
+                    {history.length > 0 && (
+                        <FilterBox
+                            label={labels.search}
+                            placeholder={labels.searchHint}
+                            value={query}
+                            onChange={setQuery}
+                        />
+                    )}
+                </Column>
+            </Column>
         </PageBar>
     );
     const blank =
@@ -59,7 +59,3 @@ export function HistoryList({ children }: PropsWithChildren): ReactNode {
         />
     );
 }
-
-const styles = StyleSheet.create({
-    heading: (followsCards: boolean) => ({ paddingHorizontal: space.lg, paddingTop: followsCards ? space.lg : 0 }),
-});

@@ -7,7 +7,7 @@ export const alerts = {
         emergencies: 'Always on, and repeated if still active after a minute',
         watch: (pause: string): string => `When a starred radio registers or is heard, at most every ${pause}`,
         messages: 'Each text message that the station receives',
-        link: (wait: string): string => `When the link has been down for ${wait}`,
+        link: (wait: string): string => `After ${wait} without the link`,
     },
     testAlert: 'Test alert',
     testSent: 'Test alert sent',

@@ -48,6 +48,7 @@ export const emergencies = {
     calmOffline: 'None at the last update',
     calmBody: 'A new one shows on every screen and sounds an alert.',
     calmOfflineBody: 'A new one cannot reach you until the link is back.',
+    now: 'Now',
     history: 'History',
     search: 'Search emergencies',
     searchHint: 'ISSI, name, date or outcome',

@@ -1,9 +1,12 @@
+import { partition, sortBy, takeRight } from 'es-toolkit';
 import type { Emergency, EmergencyControl } from '@/station/model/emergency';
 import type { Instant, Issi } from '@/station/model/identity';
 import { StationError } from '@/station/model/stationError';
 import type { TokenFrame, TokenWire } from './frames';
 
 type WireEmergency = TokenFrame<'emergency'>;
+
+const MAX_RECOVERED = 100;
 
 /** The id alone will not do, because a station may count from one again after a restart. */
 const refOf = ({ id, at }: WireEmergency): string | null => (at === null ? null : `${id} ${at}`);
@@ -23,9 +26,13 @@ function toEmergency(frame: WireEmergency, wire: TokenWire): Emergency {
 }
 
 export function emergenciesOf({ emergencies }: TokenFrame<'snapshot'>, wire: TokenWire): Emergency[] {
-    // Without its time, a cleared one would look new in every snapshot.
-    const usable = emergencies.filter(({ state, at }) => state === 'active' || at !== null);
-    return usable.map((frame) => toEmergency(frame, wire)).sort((a, b) => a.at - b.at);
+    const [ended, active] = partition(
+        emergencies.map((frame) => toEmergency(frame, wire)),
+        ({ end }) => end !== null,
+    );
+    // Without a mark, a cleared one would look new in every snapshot.
+    const marked = ended.filter(({ ref }) => ref !== null);
+    return [...takeRight(sortBy(marked, ['at']), MAX_RECOVERED), ...active];
 }
 
 export function createEmergencies(wire: TokenWire): EmergencyControl {

@@ -4,7 +4,7 @@ import { sendAndConfirm } from '../socketCommand';
 import { translateEmergencyFrames } from './liveFeed';
 import { emergenciesOf } from './snapshot';
 
-export { emergenciesOf, toEmergency } from './snapshot';
+export { emergenciesOf };
 
 /** A snapshot may not betray the station's zone. The first live line does, and what was recovered is dated anew. */
 function followClockCorrections(wire: FlowWire): void {

@@ -45,10 +45,7 @@ export function translateEmergencyFrames({ frames, events, emit }: FlowWire): vo
         if (line?.type === 'end') noteEnd(line.issi, { at: Date.now(), reason: line.reason, ref: ts });
     });
 
-    frames.on('emergency_added', (frame) => {
-        const emergency = toEmergency(frame);
-        if (!active.has(sourceOf(emergency))) report(emergency);
-    });
+    frames.on('emergency_added', (frame) => report(toEmergency(frame)));
     frames.on('emergency_removed', ({ issi }) => {
         active.delete(sourceOf({ issi, call: null }));
         noteEnd(issi, earlyEnds.get(issi) ?? { at: Date.now(), reason: 'unknown' });
