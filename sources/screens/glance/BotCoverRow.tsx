@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
-import { PanelRow } from '@/components/PanelRow';
+import { PanelRow, type PanelRowProps } from '@/components/PanelRow';
 import { useGo } from '@/hooks/useGo';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useEmergencyCover } from '@/screens/integrations/useEmergencyCover';
+import type { EmergencyCover } from '@/station/model/integrations';
 import { words } from '@/text';
 
 const labels = words.glance.openOnly;
+
+function verdictOn(cover: EmergencyCover): Pick<PanelRowProps, 'title' | 'tone'> {
+    if (cover === 'unknown') return { title: labels.bot };
+    return cover === 'covered' ? { title: labels.covered, tone: 'good' } : { title: labels.notCovered, tone: 'danger' };
+}
 
 export function BotCoverRow(): ReactNode {
     const go = useGo();
@@ -16,8 +22,7 @@ export function BotCoverRow(): ReactNode {
     return (
         <PanelRow
             icon="paper-plane-outline"
-            tone={cover === 'covered' ? 'good' : 'danger'}
-            title={cover === 'covered' ? labels.covered : labels.notCovered}
+            {...verdictOn(cover)}
             subtitle={words.integrations.cover[cover]}
             onPress={cover === 'noBot' ? undefined : () => go.to('Integration', { kind: 'bot' })}
         />
