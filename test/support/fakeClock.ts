@@ -1,7 +1,9 @@
 import { afterEach, beforeEach, vi } from 'vitest';
 
+export const resetClock = () => void vi.useRealTimers().useFakeTimers({ now: new Date('2027-03-10T12:00:00Z') });
+
 // Importing this file puts every test of the importing file on a fake clock.
-beforeEach(() => void vi.useFakeTimers({ now: new Date('2027-03-10T12:00:00Z') }));
+beforeEach(resetClock);
 afterEach(() => void vi.clearAllTimers().useRealTimers());
 
 export const pass = (ms = 0) => vi.advanceTimersByTimeAsync(ms);

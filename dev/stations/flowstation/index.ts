@@ -53,7 +53,8 @@ export function createFlowStandIn({
 }: FlowStandInOptions = {}): FlowStandIn {
     const simulator = createSimulator({ ...flowConfigOptions(login), ...options });
     const audience = createAudience(simulator);
-    const gate = createGate(simulator, login);
+    const journal = createJournal(simulator, audience, utcOffsetMinutes);
+    const gate = createGate(simulator, journal, login);
     const routes = new Map<string, StandIn['answer']>();
     const commands = new Map<unknown, (command: Record<string, unknown>) => void>();
     const directory = { online: true };
@@ -62,7 +63,7 @@ export function createFlowStandIn({
         simulator,
         audience,
         gate,
-        journal: createJournal(simulator, audience, utcOffsetMinutes),
+        journal,
         route: (pattern, answer) => routes.set(pattern, answer),
         command: (type, run) => commands.set(type, run),
     };

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { PanelRow } from '@/components/PanelRow';
-import { useGo } from '@/hooks/useGo';
+import { useOpenRadio } from '@/hooks/useOpenRadio';
 import { useRadioName } from '@/hooks/useRadioName';
 import type { Issi } from '@/station/model/identity';
 import { words } from '@/text';
@@ -8,15 +8,6 @@ import { joinParts } from '@/text/format';
 
 /** A labelled row that names a radio and opens it. */
 export const RadioLinkRow = memo(function RadioLinkRow({ title, issi }: { title: string; issi: Issi | null }) {
-    const go = useGo();
-    const name = useRadioName(issi);
-    if (issi === null) return <PanelRow title={title} value={words.common.unknown} />;
-    return (
-        <PanelRow
-            title={title}
-            value={joinParts(name, issi)}
-            mono
-            onPress={() => go.to('Radio', { issi: String(issi) })}
-        />
-    );
+    const value = joinParts(useRadioName(issi), issi) || words.common.unknown;
+    return <PanelRow title={title} value={value} mono onPress={useOpenRadio(issi)} />;
 });

@@ -88,7 +88,10 @@ export function createCallsignCache({ source, records, link, batch, lifetime }: 
     }
 
     onOnline(link, catchUp);
-    lifetime.addEventListener('abort', () => save.flush());
+    lifetime.addEventListener('abort', () => {
+        save.flush();
+        save.cancel();
+    });
     void records
         .read('callsigns', FORMAT)
         .catch(() => null)

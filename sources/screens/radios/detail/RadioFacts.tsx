@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { PanelRow } from '@/components/PanelRow';
 import { PanelSection } from '@/components/PanelSection';
 import { useConnection } from '@/hooks/useConnection';
+import { useGo } from '@/hooks/useGo';
 import { useLive } from '@/hooks/useLive';
 import { Age } from '@/screens/shared/Age';
 import type { Issi } from '@/station/model/identity';
@@ -15,6 +16,7 @@ const labels = words.radios.detail;
 const { unknown, on, off } = words.common;
 
 export function RadioFacts({ issi, radio }: { issi: Issi; radio: Radio | null }): ReactNode {
+    const go = useGo();
     const { names, callsigns, live } = useConnection();
     const ownName = useLive(names, (book) => book.radios[issi]);
     const listed = useLive(callsigns, (all) => all.get(issi));
@@ -44,6 +46,10 @@ export function RadioFacts({ issi, radio }: { issi: Issi; radio: Radio | null })
                     value={<Age at={position.at} />}
                 />
             )}
+            <PanelRow
+                title={words.shell.sections.messages}
+                onPress={() => go.to('Conversation', { issi: String(issi) })}
+            />
         </PanelSection>
     );
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { identityField } from '@/screens/shared/identityField';
 import type { Capabilities } from '@/station/model/capabilities';
-import { parseIdentity, type Gssi } from '@/station/model/identity';
+import type { Gssi } from '@/station/model/identity';
 import type { Regroup } from '@/station/model/radio';
 import { prepareSds } from '@/station/model/sdsText';
 import { words } from '@/text';
@@ -14,11 +15,9 @@ export function talkgroupSchema(
     { sdsAlphabet, regroupNameLength }: Capabilities,
 ): z.ZodType<TalkgroupEntry, { talkgroup: string; name: string }> {
     return z.object({
-        talkgroup: z
-            .string()
-            .transform(parseIdentity)
-            .pipe(z.number(words.common.badIdentity))
-            .refine((id) => !held.includes(id), { error: ({ input }) => labels.duplicate(Number(input)) }),
+        talkgroup: identityField.refine((id) => !held.includes(id), {
+            error: ({ input }) => labels.duplicate(Number(input)),
+        }),
         name: z.string().transform((typed, context) => {
             const { text, length, unsupported } = prepareSds(typed, sdsAlphabet);
             if (length > regroupNameLength) context.addIssue(labels.nameTooLong(regroupNameLength));
