@@ -20,5 +20,6 @@ const styles = StyleSheet.create((theme) => ({
         color: inkColor(theme, ink),
         textAlign,
         flexShrink: 1,
+        minWidth: 0,
     }),
 }));
