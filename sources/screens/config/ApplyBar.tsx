@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
@@ -8,7 +8,7 @@ import { useDialogs } from '@/dialogs';
 import { useLive } from '@/hooks/useLive';
 import type { StationCommand } from '@/hooks/useStationCommand';
 import { changesBetween } from '@/station/config/document/values';
-import { hasEdits } from '@/station/config/form/draft';
+import { hasEdits, type DraftState } from '@/station/config/form/draft';
 import { words } from '@/text';
 import { space } from '@/theme/metrics';
 import { useDraft } from './useDraft';
@@ -20,13 +20,9 @@ interface ApplyBarProps {
 
 const labels = words.config;
 
-export function ApplyBar({ apply, onDiscard }: ApplyBarProps): ReactNode {
+const Bar = memo(function Bar({ apply, onDiscard, count }: ApplyBarProps & { count: number | null }) {
     const dialogs = useDialogs();
-    const draft = useDraft();
-    const isEdited = useLive(draft, hasEdits);
-    const count = useLive(draft, ({ base, form }) =>
-        base.values && form ? changesBetween(base.values, form.values).length : 0,
-    );
+    const isEdited = count !== null;
 
     async function discard(): Promise<void> {
         if (await dialogs.confirm({ ...words.common.discard, destructive: true })) onDiscard();
@@ -48,6 +44,17 @@ export function ApplyBar({ apply, onDiscard }: ApplyBarProps): ReactNode {
             />
         </View>
     );
+});
+
+/** Null without edits, and 0 where they cannot be counted as values. */
+function countEdits(state: DraftState): number | null {
+    const { base, form } = state;
+    if (!hasEdits(state)) return null;
+    return base.values && form ? changesBetween(base.values, form.values).length : 0;
+}
+
+export function ApplyBar(props: ApplyBarProps): ReactNode {
+    return <Bar {...props} count={useDeferredValue(useLive(useDraft(), countEdits))} />;
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({

@@ -1,20 +1,19 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { SegmentStrip } from '@/components/SegmentStrip';
 import { useDialogs } from '@/dialogs';
 import { useAction } from '@/hooks/useAction';
-import { useConnection } from '@/hooks/useConnection';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useStationCommand } from '@/hooks/useStationCommand';
 import { ScreenFrame } from '@/screens/frame/ScreenFrame';
-import { createDraft, hasEdits, mistypedIn } from '@/station/config/form/draft';
+import { createDraft, mistypedIn } from '@/station/config/form/draft';
 import type { StationConfig } from '@/station/model/config';
 import { words } from '@/text';
 import { space } from '@/theme/metrics';
 import { ApplyBar } from './ApplyBar';
 import { describeObjection, titleOfKey } from './describe';
+import { DraftKeeper } from './DraftKeeper';
 import { ConfigForm, type Place } from './form/ConfigForm';
 import { useReview } from './review/useReview';
 import { TextEditor } from './TextEditor';
@@ -29,19 +28,11 @@ interface ConfigEditorProps {
 const labels = words.config;
 
 export function ConfigEditor({ stored, notice }: ConfigEditorProps): ReactNode {
-    const { configs } = useConnection();
     const dialogs = useDialogs();
     const review = useReview();
     const [draft] = useState(() => createDraft(stored));
     const [place, setPlace] = useState<Place>({ section: 'cell_info', query: '' });
-    const isEdited = useStore(draft, hasEdits);
     const view = useStore(draft, ({ form }) => (form ? 'form' : 'text'));
-
-    useLeaveGuard(isEdited);
-    useEffect(() => configs.shareDraft(draft), [configs, draft]);
-    useEffect(() => {
-        if (!isEdited && draft.getState().base.text !== stored.text) draft.startOver(stored);
-    }, [draft, isEdited, stored]);
 
     function isTypedRight(): boolean {
         const [entry] = mistypedIn(draft.getState());
@@ -72,6 +63,7 @@ export function ConfigEditor({ stored, notice }: ConfigEditorProps): ReactNode {
     );
     return (
         <DraftContext value={draft}>
+            <DraftKeeper stored={stored} />
             <ScreenFrame wide actions={views}>
                 {view === 'form' ? (
                     <ConfigForm place={place} onMove={setPlace} notice={notice} />

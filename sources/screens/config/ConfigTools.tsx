@@ -54,22 +54,24 @@ export const ConfigTools = memo(function ConfigTools() {
         }
     });
 
-    const restore = useStationCommand(async () => {
+    async function pickAndReview(): Promise<void> {
+        const file = await services.files.pick();
+        if (!file) return;
+        const { title, action, refused, nothingSent } = labels.restore;
+        await review({
+            title,
+            action,
+            propose: async (present) => ({ reason: 'restore', text: await readRestoreFile(file, present) }),
+        }).catch((error: unknown) =>
+            setRefusal({ title: refused(file.name), body: nothingSent(describeError(error)) }),
+        );
+    }
+
+    const restore = useStationCommand(() => {
         setRefusal(null);
         // Android's file picker sends the app to the background, where the link would otherwise close.
         const letGo = holdLink();
-        const file = await services.files.pick().finally(letGo);
-        if (!file) return;
-        await review({
-            title: labels.restore.title,
-            action: labels.restore.action,
-            propose: async (present) => ({ reason: 'restore', text: await readRestoreFile(file, present) }),
-        }).catch((error: unknown) =>
-            setRefusal({
-                title: labels.restore.refused(file.name),
-                body: labels.restore.nothingSent(describeError(error)),
-            }),
-        );
+        return pickAndReview().finally(letGo);
     });
 
     return (

@@ -16,6 +16,7 @@ export function shownValue(path: KeyPath, value: ConfigValue | undefined): strin
         );
         return settings.join('\n') || labels.empty;
     }
+    if (typeof value === 'boolean') return value ? labels.on : labels.off;
     const typed = typedFormOf(value);
     if (!typed) return labels.empty;
     return isSecret(path) ? labels.hidden : [typed, keySpecAt(path)?.unit].filter(Boolean).join(' ');

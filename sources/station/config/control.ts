@@ -16,6 +16,7 @@ export interface ConfigRoutes extends Pick<ConfigControl, 'listProfiles'> {
     syntax: ConfigSyntax;
     fetch(): Promise<string>;
     schemaVersion(values: StationConfig['values']): string | Promise<string>;
+    savesUnchecked?(): boolean;
     store(text: string): Promise<unknown>;
     fetchProfile(name: string): Promise<string>;
     copyProfile(name: string): Promise<unknown>;
@@ -33,7 +34,8 @@ export function guardConfig(routes: ConfigRoutes): ConfigControl {
     async function read(): Promise<StationConfig> {
         const text = await routes.fetch();
         const values = valuesOrNull({ syntax, text });
-        return { syntax, text, values, schemaVersion: await routes.schemaVersion(values) };
+        const savesUnchecked = routes.savesUnchecked?.() ?? false;
+        return { syntax, text, values, savesUnchecked, schemaVersion: await routes.schemaVersion(values) };
     }
 
     function strandedMasks(text: string, replacing: StationConfig): KeyPath[] {

@@ -29,6 +29,8 @@ export interface StationConfig extends ConfigDocument {
     /** Null when the text does not parse. */
     values: ConfigTable | null;
     schemaVersion: string;
+    /** The station saves any text, and finds out only at its next start whether it can run on it. */
+    savesUnchecked: boolean;
 }
 
 /** A profile that the station holds. */

@@ -25,6 +25,8 @@ export const config = {
         onlyComments: 'No value changes, only comments or layout.',
         replacesBroken: 'This replaces a config that does not parse.',
         notSet: 'not set',
+        on: 'on',
+        off: 'off',
         empty: 'empty',
         hidden: 'hidden',
         change: (name: string, before: string, after: string): string => `${name}: from ${before} to ${after}`,
@@ -52,6 +54,8 @@ export const config = {
             login: 'The login is set anew. Tetrode keeps it, and uses it once the old one stops working.',
             noLogin: 'Without a login, anyone who reaches the port has full control.',
             otherKeys: 'Dashboard settings that Tetrode does not know change. They may decide who can connect.',
+            uncheckedKeys:
+                'This station’s software saves a config unchecked, and will not start on a setting that it does not know.',
             unknown: 'The port and login cannot be compared with the present ones. Check them in the text.',
         },
         saved: 'Config saved on the station',

@@ -1,6 +1,6 @@
 export const configFaults = {
     syntax: (reason: string, line: number | null): string =>
-        `This does not parse as a config${line === null ? '' : ` at line ${line}`}${reason && `: ${reason}`}.`,
+        `This does not parse as a config${line === null ? '' : ` near line ${line}`}${reason && `: ${reason}`}.`,
     tooLarge: {
         config: 'The config is larger than 512 KiB, which is the most that a station takes.',
         archive: 'The archive is larger than 5 MB, packed or unpacked, or holds more than 1,000 files.',

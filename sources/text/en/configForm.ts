@@ -65,9 +65,9 @@ export const configForm = {
     },
     downlink: 'Downlink',
     uplink: 'Uplink',
+    nowTuned: (downlink: string, uplink: string): string => `Downlink ${downlink}, uplink ${uplink}.`,
     secondDownlink: 'Secondary downlink',
     secondUplink: 'Secondary uplink',
-    megahertz: 'MHz',
     types: {
         string: 'Must be text.',
         boolean: 'Must be true or false.',
@@ -77,7 +77,7 @@ export const configForm = {
         'integer[]': 'Must be whole numbers with commas between them.',
         '[integer,integer][]': 'Must be ranges such as 0-90, 1000-1999.',
         'ric[]': 'Must be pager codes with commas between them.',
-        'map<ric,integer>': 'Must be pairs such as 0632585 = 2620001, with commas between them.',
+        'map<ric,integer>': 'Must be pairs such as 0632585 = 2620001, with commas between them and each code once.',
     },
     objections: {
         range,

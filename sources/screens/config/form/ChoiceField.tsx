@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { ChoiceChip } from '@/components/ChoiceChip';
 import { Column, Row } from '@/components/Flex';
+import { choiceMeantBy } from '@/station/config/rules/valueRules';
 import { titleOfKey } from '../describe';
 import { shownValue } from '../shownValue';
 import { useDraft } from '../useDraft';
@@ -9,7 +10,7 @@ import type { FieldProps } from './TypedField';
 
 export function ChoiceField({ path, spec, value, help, error }: FieldProps): ReactNode {
     const draft = useDraft();
-    const chosen = spec.value_aliases?.[String(value)] ?? value;
+    const chosen = choiceMeantBy(value, spec);
     return (
         <Column gap="xs">
             <AppText aria-hidden variant="label" ink="secondary">

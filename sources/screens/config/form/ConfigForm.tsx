@@ -1,14 +1,13 @@
-import { useCallback, useDeferredValue, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { Dimmed } from '@/components/dimming';
-import { FilterBox } from '@/components/FilterBox';
 import { Column } from '@/components/Flex';
 import { PageScroll } from '@/components/PageScroll';
 import { SplitPane } from '@/components/SplitPane';
 import { usePaneLayout } from '@/components/usePaneLayout';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { words } from '@/text';
 import { ConfigTools } from '../ConfigTools';
 import { useFormPart } from '../useDraft';
+import { SearchBox } from './SearchBox';
 import { SearchResults } from './SearchResults';
 import { SectionPicker } from './SectionPicker';
 import { Section } from './Section';
@@ -29,7 +28,7 @@ export function ConfigForm({ place, onMove, notice }: ConfigFormProps): ReactNod
     const { isRoomy } = usePaneLayout();
     const isOnline = useIsOnline();
     const section = useFormPart(({ values }) => (values[place.section] === undefined ? '' : place.section));
-    const sought = useDeferredValue(place.query.trim());
+    const sought = place.query.trim();
     const open = useCallback((name: string) => onMove({ section: name, query: '' }), [onMove]);
 
     const fields = (
@@ -42,11 +41,7 @@ export function ConfigForm({ place, onMove, notice }: ConfigFormProps): ReactNod
             <Column gap="sm">
                 {notice}
                 <ConfigTools />
-                <FilterBox
-                    label={words.config.form.search}
-                    value={place.query}
-                    onChange={(query) => onMove({ section, query })}
-                />
+                <SearchBox query={place.query} onSearch={(query) => onMove({ section, query })} />
                 {(isRoomy || !sought) && (
                     <SectionPicker asRows={isRoomy} chosen={sought ? null : section} onChoose={open} />
                 )}

@@ -2,22 +2,20 @@ import { memo } from 'react';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
 import { PanelSection } from '@/components/PanelSection';
+import { formatFrequency } from '@/screens/shared/readings';
 import { carriersOf } from '@/station/config/rules/frequencies';
 import { words } from '@/text';
-import { formatReading } from '@/text/format';
 import { useFormPart } from '../useDraft';
 
 const labels = words.config.form;
 
 const Frequency = memo(function Frequency({ label, hz }: { label: string; hz?: number }) {
-    // An offset of 6.25 kHz needs five decimals.
-    const decimals = hz !== undefined && hz % 1000 !== 0 ? 5 : 3;
     return (
         <Column grow accessible>
             <AppText variant="caption" ink="secondary">
                 {label}
             </AppText>
-            <AppText variant="monoStrong">{formatReading(hz && hz / 1e6, decimals, labels.megahertz)}</AppText>
+            <AppText variant="monoStrong">{formatFrequency(hz ?? null)}</AppText>
         </Column>
     );
 });

@@ -5,8 +5,11 @@ import { StyleSheet } from 'react-native-unistyles';
 import { GlyphButton } from '@/components/GlyphButton';
 import { PanelRow } from '@/components/PanelRow';
 import { SwitchLine } from '@/components/SwitchLine';
+import { formatFrequency } from '@/screens/shared/readings';
 import { nameOf, valueAt } from '@/station/config/document/values';
+import type { FormState } from '@/station/config/form/draft';
 import { fieldSpecFor } from '@/station/config/form/outline';
+import { carriersOf, isTuningKey, type TunedCarrier } from '@/station/config/rules/frequencies';
 import type { KeyPath } from '@/station/model/config';
 import { words } from '@/text';
 import { space } from '@/theme/metrics';
@@ -19,6 +22,12 @@ import { TypedField } from './TypedField';
 
 const labels = words.config.form;
 const MAX_PREVIEW_LENGTH = 80;
+
+/** Shown under the field itself, because the keyboard can push the section's readout out of view. */
+function carrierMovedBy({ values, written }: FormState, path: KeyPath): TunedCarrier | undefined {
+    if (!isTuningKey(path) || valueAt(values, path) === valueAt(written, path)) return undefined;
+    return carriersOf(values)[/secondary|dual/.test(nameOf(path)) ? 1 : 0];
+}
 
 const RemoveButton = memo(function RemoveButton({ path }: { path: KeyPath }) {
     const draft = useDraft();
@@ -35,11 +44,12 @@ const RemoveButton = memo(function RemoveButton({ path }: { path: KeyPath }) {
 /** One key, with the control that fits its type, or the offer to add it. */
 export const KeyRow = memo(function KeyRow({ path }: { path: KeyPath }) {
     const draft = useDraft();
-    const { value, written, entry, problem } = useFormPart((form) => ({
+    const { value, written, entry, problem, tuned } = useFormPart((form) => ({
         value: valueAt(form.values, path),
         written: valueAt(form.written, path),
         entry: form.entries.get(nameOf(path)),
         problem: form.problems.find((candidate) => isEqual(candidate.path, path)),
+        tuned: carrierMovedBy(form, path),
     }));
     const spec = fieldSpecFor(path, written ?? value);
     const title = titleOfKey(path);
@@ -58,7 +68,9 @@ export const KeyRow = memo(function KeyRow({ path }: { path: KeyPath }) {
         return <KeyOffer path={path} spec={spec} written={written} />;
 
     const isSwitch = spec.type === 'boolean';
-    const help = spec.description || labels.unknownKey;
+    const help = tuned
+        ? labels.nowTuned(formatFrequency(tuned.downlinkHz), formatFrequency(tuned.uplinkHz))
+        : spec.description || labels.unknownKey;
     const field = { path, spec, value, help, error: objection && describeObjection(objection) };
     return (
         <View style={styles.row}>

@@ -41,7 +41,7 @@ export function ProfileRow({ id, label: name, savedAt }: ShelfEntry): ReactNode 
 
     const controls = (
         <>
-            <GlyphButton icon="pencil-outline" ink="secondary" label={labels.renameNamed(name)} onPress={rename} />
+            <GlyphButton icon="create-outline" ink="secondary" label={labels.renameNamed(name)} onPress={rename} />
             <GlyphButton icon="trash-outline" ink="danger" label={labels.deleteNamed(name)} onPress={remove.run} />
         </>
     );

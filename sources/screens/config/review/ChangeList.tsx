@@ -10,6 +10,7 @@ import { DiffBlock } from './DiffBlock';
 import { shownValue } from '../shownValue';
 
 const labels = words.config.review;
+const FITS_HALF_A_LINE = 13;
 const CHANGES_AT_A_TIME = 40;
 
 function Change({ path, before, value }: ValueChange): ReactNode {
@@ -20,7 +21,7 @@ function Change({ path, before, value }: ValueChange): ReactNode {
     return (
         <Column accessible role="group" aria-label={labels.change(nameOf(path), was, becomes)} gap="xs">
             <AppText variant="monoDetail">{nameOf(path)}</AppText>
-            <DiffBlock runs={runs} />
+            <DiffBlock runs={runs} sideBySide={Math.max(was.length, becomes.length) <= FITS_HALF_A_LINE} />
         </Column>
     );
 }

@@ -12,11 +12,21 @@ const LOOKS = {
     same: { sign: '', tone: 'neutral' },
 } as const;
 
-export function DiffBlock({ runs }: { runs: readonly LineRun[] }): ReactNode {
+interface DiffBlockProps {
+    runs: readonly LineRun[];
+    sideBySide?: boolean;
+}
+
+export function DiffBlock({ runs, sideBySide = false }: DiffBlockProps): ReactNode {
     return (
-        <View style={styles.block}>
+        <View style={styles.block(sideBySide)}>
             {runs.map(({ kind, lines }, index) => (
-                <AppText key={index} variant="monoDetail" ink={LOOKS[kind].tone} style={styles.run(LOOKS[kind].tone)}>
+                <AppText
+                    key={index}
+                    variant="monoDetail"
+                    ink={LOOKS[kind].tone}
+                    style={styles.run(LOOKS[kind].tone, sideBySide)}
+                >
                     {lines.map((line) => LOOKS[kind].sign + line).join('\n')}
                 </AppText>
             ))}
@@ -25,6 +35,15 @@ export function DiffBlock({ runs }: { runs: readonly LineRun[] }): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    block: { overflow: 'hidden', borderRadius: radius.field },
-    run: (tone: Tone) => ({ paddingHorizontal: space.sm, paddingVertical: 2, backgroundColor: theme.tones[tone].fill }),
+    block: (sideBySide: boolean) => ({
+        flexDirection: sideBySide ? 'row' : 'column',
+        overflow: 'hidden',
+        borderRadius: radius.field,
+    }),
+    run: (tone: Tone, sideBySide: boolean) => ({
+        flex: sideBySide ? 1 : undefined,
+        paddingHorizontal: space.sm,
+        paddingVertical: 2,
+        backgroundColor: theme.tones[tone].fill,
+    }),
 }));

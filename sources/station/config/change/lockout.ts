@@ -6,7 +6,15 @@ import { keySpecAt } from '../rules/catalogue';
 
 /** A way in which a config that the station accepts can still cut the app off at the next start. */
 export type CutOff =
-    'noDashboard' | 'notABaseStation' | 'port' | 'bind' | 'login' | 'noLogin' | 'otherKeys' | 'unknown';
+    | 'noDashboard'
+    | 'notABaseStation'
+    | 'port'
+    | 'bind'
+    | 'login'
+    | 'noLogin'
+    | 'otherKeys'
+    | 'unknown'
+    | 'uncheckedKeys';
 
 const DASHBOARD = ['dashboard'];
 const EVERY_ADDRESS = '0.0.0.0';

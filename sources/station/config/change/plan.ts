@@ -64,6 +64,8 @@ export function planChange(
 
     const changes = present.values ? changesBetween(present.values, values) : [];
     const problems = newProblemsOf(values, present.values);
+    const cutOffs = cutOffsOf(present.values, values, secrets.askedSecrets);
+    if (present.savesUnchecked && changes.some(({ before }) => before === undefined)) cutOffs.push('uncheckedKeys');
     const isAsking = secrets.askedSecrets.length > 0;
     const isSettled = problems.length === 0 && merged.clashes.every(({ path }) => choices[nameOf(path)]);
     return {
@@ -73,7 +75,7 @@ export function planChange(
         present,
         changes,
         problems,
-        cutOffs: cutOffsOf(present.values, values, secrets.askedSecrets),
+        cutOffs,
         canBeSent: isSettled && (secrets.text !== present.text || isAsking),
         needsRestart: changes.length > 0 || isAsking || !present.values,
     };

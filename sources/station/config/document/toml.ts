@@ -3,7 +3,7 @@ import type { ConfigEdit, ConfigTable } from '@/station/model/config';
 import { keySpecAt } from '../rules/catalogue';
 import { withCommentsOf, withNewKeysRaised } from './comments';
 import { withReadableMasks } from './secrets';
-import { changesBetween, isTable } from './values';
+import { changesBetween, isTable, withEdits } from './values';
 
 export function parseToml(text: string): unknown {
     return parse(withReadableMasks(text));
@@ -16,13 +16,17 @@ function holdsMap({ path, value }: ConfigEdit): boolean {
     return keySpecAt(path) !== undefined || children.some(holdsMap);
 }
 
+function patchWith(text: string, values: ConfigTable, inlineTableStart: number): string {
+    // A trailing comma in an inline table is TOML 1.1, which FlowStation does not read.
+    const patched = patch(text, values, { inlineTableStart, trailingComma: false, bracketSpacing: false });
+    return withNewKeysRaised(text, withCommentsOf(text, patched));
+}
+
 export function rewriteToml(text: string, values: ConfigTable, before: ConfigTable): string {
-    const original = withReadableMasks(text);
-    const patched = patch(original, values, {
-        inlineTableStart: changesBetween(before, values).some(holdsMap) ? 1 : 3,
-        // A trailing comma in an inline table is TOML 1.1, which FlowStation does not read.
-        trailingComma: false,
-        bracketSpacing: false,
-    });
-    return withNewKeysRaised(original, withCommentsOf(original, patched));
+    const changes = changesBetween(before, values);
+    const inlineFrom = changes.some(holdsMap) ? 1 : 3;
+    // New tables go in last: in one pass, the library can put a header on the line of a new key.
+    const others = changes.filter((change) => change.before !== undefined || !isTable(change.value));
+    const stages = others.length > 0 && others.length < changes.length ? [withEdits(before, others), values] : [values];
+    return stages.reduce((soFar, stage) => patchWith(soFar, stage, inlineFrom), withReadableMasks(text));
 }

@@ -41,9 +41,13 @@ function readRange(typed: string): number[] {
     return ends.length === 1 ? [...ends, ...ends] : ends;
 }
 
-function readRoute(typed: string): [string, number] {
-    const [code = '', ...identity] = itemsOf(typed, /[=:]/);
-    return [code, readInteger(identity.join('='))];
+function readRoutes(typed: string): ConfigValue {
+    const pairs = phrasesIn(typed).map((pair): [string, number] => {
+        const [code = '', ...identity] = itemsOf(pair, /[=:]/);
+        return [code, readInteger(identity.join('='))];
+    });
+    const hasRepeats = new Set(pairs.map(([code]) => Number(code))).size < pairs.length;
+    return hasRepeats ? NaN : Object.fromEntries(pairs);
 }
 
 const READERS: Record<KeyType, (typed: string) => ConfigValue> = {
@@ -55,7 +59,7 @@ const READERS: Record<KeyType, (typed: string) => ConfigValue> = {
     'integer[]': (typed) => numbersIn(typed).map(readInteger),
     '[integer,integer][]': (typed) => phrasesIn(typed).map(readRange),
     'ric[]': (typed) => numbersIn(typed).map((code) => (/^[1-9]\d*$/.test(code) ? Number(code) : code)),
-    'map<ric,integer>': (typed) => Object.fromEntries(phrasesIn(typed).map(readRoute)),
+    'map<ric,integer>': readRoutes,
 };
 
 /** In these a space at either end can be meant. */
@@ -65,7 +69,8 @@ export type Reading = { value: ConfigValue; objection?: undefined } | { objectio
 
 /** Reads a value as people type it: with spaces, grouped digits, a decimal comma or any usual list separator. */
 export function readTyped(typed: string, spec: KeySpec): Reading {
-    if (spec.type === 'float' && typed.includes(',') && SINGLE_GROUP.test(compacted(typed))) {
+    const couldBeGrouped = spec.type === 'float' && typed.includes(',') && SINGLE_GROUP.test(compacted(typed));
+    if (couldBeGrouped && !objectionTo(readInteger(typed), spec)) {
         return { objection: { kind: 'ambiguousComma' } };
     }
     const value = READERS[spec.type](FREE_TEXT.test(spec.key) ? typed : typed.trim());

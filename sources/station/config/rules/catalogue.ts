@@ -30,6 +30,7 @@ export interface KeySpec {
     max?: number;
     also_allowed?: readonly number[];
     enum?: readonly (string | number)[];
+    ignores_case?: boolean;
     aliases?: readonly string[];
     value_aliases?: Readonly<Record<string, string>>;
     out_of_range?: 'rejected' | 'rejected_when_enabled' | 'clamped' | 'unchecked';

@@ -43,13 +43,18 @@ function isInRange(number: number, { min = -Infinity, max = Infinity, ...spec }:
     return (spec.min_exclusive ? number > min : number >= min) && number <= max;
 }
 
+export function choiceMeantBy(value: unknown, spec: KeySpec): string | number | undefined {
+    const spelling = (word: unknown): string => (spec.ignores_case ? String(word).toLowerCase() : String(word));
+    const meant = spec.value_aliases?.[spelling(value)] ?? spelling(value);
+    return spec.enum?.find((choice) => spelling(choice) === meant);
+}
+
 export function objectionTo(value: ConfigValue, spec: KeySpec): Objection | null {
     if (!TYPES[spec.type].safeParse(value).success) return { kind: 'type', type: spec.type };
 
     const items: readonly unknown[] = isList(value) ? value : isTable(value) ? Object.values(value) : [value];
-    if (spec.enum) {
-        const allowed: unknown[] = [...spec.enum, ...Object.keys(spec.value_aliases ?? {})];
-        if (!items.every((item) => allowed.includes(item))) return { kind: 'choice', choices: spec.enum };
+    if (spec.enum && items.some((item) => choiceMeantBy(item, spec) === undefined)) {
+        return { kind: 'choice', choices: spec.enum };
     }
     return items.every((item) => typeof item !== 'number' || isInRange(item, spec)) ? null : { kind: 'range', spec };
 }

@@ -1,4 +1,5 @@
 import type { ConfigDocument } from '@/station/model/config';
+import { SAMPLE_INTEGRATIONS } from '../integrations/sampleTables';
 
 export const SCHEMA_VERSION = '1.0.0';
 
@@ -30,6 +31,7 @@ const values = {
     },
     brew: { host: 'brew.example.invalid', tls: true, username: 262_000_100, password: 'simulated-secret' },
     dashboard: { bind: '0.0.0.0', port: 8080 },
+    ...SAMPLE_INTEGRATIONS,
 };
 
 export const FACTORY_CONFIG: ConfigDocument = { syntax: 'json', text: `${JSON.stringify(values, null, 2)}\n` };

@@ -3,6 +3,7 @@ import { guardConfig } from '@/station/config/control';
 import { FLOWSTATION_SCHEMA_VERSION, VERSION_KEY } from '@/station/config/rules/catalogue';
 import type { ConfigControl } from '@/station/model/config';
 import type { FlowWire } from '../frames';
+import { hasRelease } from '../identity';
 import { judgeProfile, misplacedMasks } from './maskGuard';
 
 // The station does not decode a name in a URL, and takes any path with `/ws` in it for its WebSocket.
@@ -13,7 +14,7 @@ const profileNames = z
     .array(z.object({ name: z.string(), active: z.boolean() }))
     .transform((files) => files.flatMap(({ name, active }) => (!active && REACHABLE_NAME.test(name) ? [name] : [])));
 
-export function createConfig({ api, frames }: FlowWire): ConfigControl {
+export function createConfig({ api, frames, identity }: FlowWire): ConfigControl {
     const post = (path: string, text: string): Promise<string> =>
         api.text({ method: 'POST', path, body: { text, type: 'text/plain; charset=utf-8' } });
 
@@ -27,6 +28,7 @@ export function createConfig({ api, frames }: FlowWire): ConfigControl {
             const stated = values?.[VERSION_KEY];
             return typeof stated === 'string' && !isOnFallback ? stated : FLOWSTATION_SCHEMA_VERSION;
         },
+        savesUnchecked: () => !hasRelease(identity(), '0.3.9'),
         fetch: () => api.text({ path: '/api/config' }),
         store: (text) => post('/api/config', text),
         listProfiles: () => api.json(profileNames, { path: '/api/configs' }),
