@@ -2,6 +2,7 @@ import '@/theme/configure';
 import { v4 as uuid } from 'uuid';
 import { start } from '@/app/start';
 import { followAppState } from '@/device/appState';
+import { version } from '../package.json';
 import { STAND_IN_TOKEN } from './logins';
 import { previewAlerts } from './services/alerts';
 import { browserFiles } from './services/browserFiles';
@@ -11,6 +12,7 @@ import { previewGlance } from './services/glance';
 import { relayNetwork } from './services/relayNetwork';
 
 start({
+    appVersion: version,
     network: relayNetwork,
     storage: createBrowserStore('tetrode-storage'),
     secrets: createBrowserStore('tetrode-secrets'),

@@ -1,8 +1,14 @@
 import { checkBundles } from './release/bundles';
 import { checkIosLayouts } from './release/iosLayouts';
+import { checkLicences } from './release/licences';
 import { checkNativeProjects } from './release/nativeProjects';
 
-const CHECKS = { projects: checkNativeProjects, layouts: checkIosLayouts, bundles: checkBundles };
+const CHECKS = {
+    projects: checkNativeProjects,
+    layouts: checkIosLayouts,
+    bundles: checkBundles,
+    licences: checkLicences,
+};
 
 /** Checks the release as far as that can be done without Xcode or the Android SDK. Arguments pick single checks. */
 async function checkRelease(picked: string[]): Promise<void> {

@@ -1,7 +1,9 @@
+import Constants from 'expo-constants';
 import { getRandomBytes } from 'expo-crypto';
 import { Linking } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import type { Services } from '@/runtime/services';
+import { words } from '@/text';
 import { createDeviceAlerts } from './alerts';
 import { followAppState } from './appState';
 import { createDeviceFiles } from './files';
@@ -14,6 +16,7 @@ export function createDeviceServices(): Services {
     const inForeground = followAppState();
     letTabletsTurn(inForeground);
     return {
+        appVersion: Constants.expoConfig?.version ?? words.common.unknown,
         network: deviceNetwork,
         storage: deviceStorage,
         secrets: deviceSecrets,

@@ -29,6 +29,7 @@ export interface Files {
 
 /** Everything that the app needs from the device. An entry point hands these to `start()`. */
 export interface Services {
+    appVersion: string;
     network: Network;
     storage: KeyValueStore;
     secrets: SecretStore;

@@ -19,6 +19,7 @@ let idCount = 0;
 
 export function createFakeServices(overrides = {}) {
     return {
+        appVersion: '1.2.3',
         network: createMemoryNetwork(),
         storage: createMemoryStore(),
         secrets: createMemoryStore(),

@@ -14,7 +14,7 @@ import { trafficRoutes } from '@/screens/traffic/routes';
 import { whitelistRoutes } from '@/screens/whitelist/routes';
 
 /** In the order of the menus. */
-const TABLE: Partial<RouteTable> = {
+const TABLE: RouteTable = {
     ...dashboardRoutes,
     ...emergencyRoutes,
     ...healthRoutes,

@@ -1,5 +1,6 @@
 import type { RouteTable } from '@/screens/frame/routeTable';
 import { words } from '@/text';
+import { LicencesScreen } from './LicencesScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export const settingsRoutes = {
@@ -9,6 +10,13 @@ export const settingsRoutes = {
         section: 'station',
         screen: SettingsScreen,
         menu: { icon: 'settings-outline', tone: 'neutral' },
+        standalone: true,
+    },
+    Licences: {
+        path: 'settings/licences',
+        title: words.settings.licences.title,
+        section: 'station',
+        screen: LicencesScreen,
         standalone: true,
     },
 } satisfies Partial<RouteTable>;
