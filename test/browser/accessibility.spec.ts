@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { SCREEN_PATHS } from '../support/paths';
+import { SCREEN_PATHS } from '../../dev/preview/screenPaths';
 import { expect, SIZES, test } from './fixtures';
 
 for (const [colorScheme, size, kind] of [

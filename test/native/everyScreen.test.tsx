@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { ROUTES } from '@/app/navigation/routes';
-import { SCREEN_PATHS } from '../support/paths';
+import { SCREEN_PATHS } from '../../dev/preview/screenPaths';
 import { pass, press, renderApp } from './renderApp';
 
 async function follow(path) {

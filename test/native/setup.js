@@ -1,3 +1,4 @@
+require('../support/setup');
 require('@/theme/configure');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
