@@ -26,6 +26,11 @@ test('a first bot is tried, saved and given the station’s emergencies', async 
         telegram_alerts: { enabled: true, bot_token: '123456:made-up-token', chat_ids: [-1002] },
         emergency: { telegram_alert: true },
     });
+
+    await expect(app.text('Not in effect yet')).toBeVisible();
+    simulator.power.restart(0);
+    await expect(app.text(/^On$/)).toBeVisible();
+    await expect(app.text('Not in effect yet')).toBeHidden();
 });
 
 test('a form keeps what was typed, and says when it was applied but not saved', async ({ app, page, connect }) => {

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { isEmptyObject, mapValues } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm, type ResolverResult, type UseFormReturn } from 'react-hook-form';
 import { useDialogs } from '@/dialogs';
 import { useConnection } from '@/hooks/useConnection';
@@ -36,6 +36,14 @@ export function useSettingsForm(kind: IntegrationKind, query: UseQueryResult<Int
     const offerRestart = useRestartOffer();
     const [caveat, setCaveat] = useState<SettingsEditor['caveat']>(null);
     const integration = query.data;
+    // The station may have restarted, which ends the wait for one.
+    useEffect(
+        () =>
+            connection.driver.events.on('snapshot', () =>
+                setCaveat((shown) => (shown === 'needsRestart' ? null : shown)),
+            ),
+        [connection],
+    );
 
     const form = useForm<TypedSettings>({
         values: useMemo(() => (integration ? typedSettingsOf(integration) : undefined), [integration]),

@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { CapsuleButton } from '@/components/CapsuleButton';
-import { ChoiceChip } from '@/components/ChoiceChip';
-import { Row } from '@/components/Flex';
 import { FormField } from '@/components/FormField';
 import { NoticeStrip } from '@/components/NoticeStrip';
+import { SegmentStrip } from '@/components/SegmentStrip';
 import { useDialogs, useSheetDraft } from '@/dialogs';
 import { useConnection } from '@/hooks/useConnection';
 import { useStationCommand } from '@/hooks/useStationCommand';
@@ -44,14 +43,12 @@ export function PageForm({ onSent }: { onSent(): void }): ReactNode {
                 multiline
                 prose
             />
-            <Row>
-                <ChoiceChip
-                    role="checkbox"
-                    label={labels.emergency}
-                    chosen={emergency.value}
-                    onPress={() => emergency.onChange(!emergency.value)}
-                />
-            </Row>
+            <SegmentStrip
+                label={labels.priority}
+                choices={labels.priorities}
+                value={emergency.value ? 'emergency' : 'normal'}
+                onChange={(priority) => emergency.onChange(priority === 'emergency')}
+            />
             {send.busy && <NoticeStrip tone="info" icon="hourglass-outline" title={labels.sending} />}
             <CapsuleButton
                 label={labels.send}

@@ -69,7 +69,7 @@ export const form = {
         api_url: { label: 'Sending address' },
         ric_issi_routes: {
             label: 'Routes to radios',
-            hint: 'Pager code = ISSI, such as 1234 = 2620001. One to a line.',
+            hint: 'Pager code = ISSI, such as 1234 = 2620001.',
         },
         ric_gssi_routes: { label: 'Routes to talkgroups', hint: 'Pager code = talkgroup, such as 4520 = 91.' },
         sds_allowed_rics: { label: 'Pager codes for SDS', hint: ALL_IF_EMPTY },
