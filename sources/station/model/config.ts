@@ -66,7 +66,7 @@ export type ConfigFault =
     | { kind: 'severalConfigs'; names: string[] }
     | { kind: PlainConfigFault };
 
-export type PlainConfigFault =
+type PlainConfigFault =
     | 'brokenOnStation'
     | 'changedMeanwhile'
     /** The edit cannot be made without disturbing something else in the file. */

@@ -1,7 +1,7 @@
 import type { ConfigDocument, ConfigTable, KeyPath } from '@/station/model/config';
 import { leavesOf } from './values';
 
-export const MASK = '••••••••';
+const MASK = '••••••••';
 
 // Wider than the keys that FlowStation masks, so that the secrets of its forks are covered too.
 const SECRET_ENDING = '(?:password|passwd|passphrase|secret|token|psk|(?:auth|api|private)_?key)';

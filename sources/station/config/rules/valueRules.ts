@@ -11,7 +11,7 @@ export type Objection =
     | { kind: 'mistuned'; expectedHz: number }
     | { kind: PlainObjection };
 
-export type PlainObjection =
+type PlainObjection =
     | 'missing'
     | 'noSpacing'
     | 'sameCarrier'
