@@ -56,6 +56,12 @@ describe.each(ALL_KINDS)('the config of a %s station', (kind) => {
         expect(simulator.config.text).not.toContain('•');
     });
 
+    it('is not patched when it arrives empty', async () => {
+        const { driver, simulator } = await openDriver(kind);
+        simulator.config.text = kind === 'flowstation' ? '' : '{}';
+        await expect(driver.config.change(() => editsOf({ 'net_info.mcc': 262 }))).rejects.toThrow('brokenOnStation');
+    });
+
     it('lists and activates its own profiles', async () => {
         const { driver, simulator } = await openDriver(kind);
         const names = await driver.config.listProfiles();
@@ -146,6 +152,22 @@ describe('configs on the phone', () => {
         expect(names()).toEqual(['Field Day', 'Home']);
         await profiles.remove(field.id);
         expect(names()).toEqual(['Home']);
+    });
+
+    it('outlive a damaged index', async () => {
+        const app = await openApp('token');
+        await app.connection().configs.profiles.save('Home');
+        await pass(1000);
+        await app.connection().configs.profiles.save('Field');
+        const { storage } = app.services;
+        await storage.set(
+            (await storage.keys()).find((key) => key.endsWith('configProfiles/index')),
+            '{',
+        );
+
+        const { entries, open } = (await app.relaunch()).connection().configs.profiles;
+        expect(entries.getState().map(({ label }) => label)).toEqual(['Field', 'Home']);
+        expect((await open(entries.getState()[0].id)).text).toContain('main_carrier');
     });
 
     it('take in unapplied edits', async () => {

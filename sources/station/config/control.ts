@@ -10,6 +10,7 @@ import { createSerialQueue } from '@/storage/serialQueue';
 import { parseConfig, patchConfig, valuesOrNull } from './document';
 import { maskedSecretsOf } from './document/secrets';
 import { nameOf, valueAt } from './document/values';
+import { VERSION_KEY } from './rules/catalogue';
 
 /** A station's bare config routes. */
 export interface ConfigRoutes extends Pick<ConfigControl, 'listProfiles'> {
@@ -64,7 +65,8 @@ export function guardConfig(routes: ConfigRoutes): ConfigControl {
         change: (editsFor) =>
             inTurn(async () => {
                 const present = await read();
-                if (!present.values) throw new ConfigError({ kind: 'brokenOnStation' });
+                // An empty reply parses too, and patching it would replace the whole file with these keys.
+                if (!present.values?.[VERSION_KEY]) throw new ConfigError({ kind: 'brokenOnStation' });
                 const text = patchConfig(present, editsFor(present.values));
                 if (text !== present.text) await store(text, present);
             }),

@@ -1,4 +1,4 @@
-import { difference, noop } from 'es-toolkit';
+import { difference, noop, orderBy } from 'es-toolkit';
 import { z } from 'zod';
 import { CONFIG_SYNTAXES, type ConfigDocument } from '@/station/model/config';
 import { keepValue } from '@/storage/keptValue';
@@ -22,14 +22,34 @@ export interface Shelf {
 }
 
 const INDEX = { version: 1, schema: z.array(entrySchema).readonly() };
-const BODY = { version: 1, schema: z.object({ syntax: z.enum(CONFIG_SYNTAXES), text: z.string() }) };
+const BODY = { version: 1, schema: entrySchema.extend({ syntax: z.enum(CONFIG_SYNTAXES), text: z.string() }) };
+const INDEX_NAME = 'index';
 
-/** Each text is a record of its own, written before the index names it and removed after the index has let it go. */
+const idsOf = (entries: Entries): string[] => entries.map(({ id }) => id);
+
+/** Each config is a record that stands on its own. The index only spares reading them all, and can be rebuilt. */
 export function openShelf(records: Records, newId: () => string): Shelf {
-    const index = keepValue(records, 'index', INDEX, []);
-    const idsOf = (entries: Entries): string[] => entries.map(({ id }) => id);
+    const index = keepValue(records, INDEX_NAME, INDEX, []);
+
+    /** Mends an index that was damaged, or that the app was stopped before saving. */
+    async function reconcile(): Promise<void> {
+        const stored = difference(await records.names(), [INDEX_NAME]);
+        const found: ShelfEntry[] = [];
+        for (const id of difference(stored, idsOf(index.getState()))) {
+            const body = await records.read(id, BODY);
+            if (body) found.push(entrySchema.parse(body));
+        }
+        await index.update((entries) => {
+            const listed = entries.filter(({ id }) => stored.includes(id));
+            const unlisted = found.filter(({ id }) => !idsOf(entries).includes(id));
+            const isRight = unlisted.length === 0 && listed.length === entries.length;
+            return isRight ? entries : orderBy([...unlisted, ...listed], ['savedAt'], ['desc']);
+        });
+    }
+    const ready = index.ready.then(reconcile).catch(noop);
 
     async function rearrange(change: (entries: Entries) => Entries): Promise<void> {
+        await ready;
         let dropped: string[] = [];
         await index.update((entries) => {
             const next = change(entries);
@@ -41,17 +61,18 @@ export function openShelf(records: Records, newId: () => string): Shelf {
 
     return {
         entries: index,
-        ready: index.ready,
+        ready,
         rearrange,
         async open(id) {
-            const config = await records.read(id, BODY);
-            if (!config) throw new StorageError('unreadable', id);
-            return config;
+            const body = await records.read(id, BODY);
+            if (!body) throw new StorageError('unreadable', id);
+            return { syntax: body.syntax, text: body.text };
         },
         async add(label, config, keep) {
-            const id = newId();
-            await records.write(id, BODY, withoutSecrets(config));
-            await rearrange((earlier) => [{ id, label, savedAt: Date.now() }, ...keep(earlier)]);
+            await ready;
+            const entry = { id: newId(), label, savedAt: Date.now() };
+            await records.write(entry.id, BODY, { ...entry, ...withoutSecrets(config) });
+            await rearrange((earlier) => [entry, ...keep(earlier)]);
         },
     };
 }

@@ -16,7 +16,8 @@ export const configFaults = {
     missingTables: (tables: string[]): string => `This config lacks what every station needs: ${tables.join(', ')}.`,
     severalConfigs: (names: string[]): string =>
         `The archive holds several configs (${names.slice(0, 3).join(', ')}). Unpack it and pick one.`,
-    brokenOnStation: 'The config on the station does not parse, so nothing was sent. Mend it in Config first.',
+    brokenOnStation:
+        'The config on the station is empty or does not parse, so nothing was sent. Mend it in Config first.',
     changedMeanwhile: 'The config on the station changed just now, so nothing was sent. Check the changes again.',
     unpatchable: 'This change would disturb the rest of the file. Make it in the text of the config.',
     hungUp: 'The station closed the connection and saved nothing. It does that on a value it cannot read, so check your changes.',
