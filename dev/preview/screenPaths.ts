@@ -24,6 +24,8 @@ export const SCREEN_PATHS = [
     '/integrations/geoalarm',
     '/integrations/sip',
     '/integrations/wifi',
+    '/integrations/weather',
+    '/integrations/deskphone',
     '/stations',
     '/stations/new',
     '/settings',
