@@ -2,14 +2,12 @@ import { createConnection, type Connection } from '@/station/connection';
 import type { Keyring } from '@/station/core';
 import { NETWORK_KINDS } from '@/station/drivers';
 import { createDemoDriver } from '@/station/drivers/demo';
-import type { Access } from '@/station/model/access';
 import { StationError } from '@/station/model/stationError';
 import { connectOnce } from '@/station/setup/testStation';
 import { createSimulator } from '@/station/simulator';
 import { createMemoryStore } from '@/storage/memoryStore';
 import { openRecords } from '@/storage/records';
-import type { AccessVault } from './accessVault';
-import type { SavedStation } from './savedStation';
+import type { AccessVault, StationDetails } from './accessVault';
 import type { Services } from './services';
 import { noteSightings } from './sightings';
 import type { StationBook } from './stationBook';
@@ -36,8 +34,8 @@ export function connectToDemo({ newId }: Services, lifetime: AbortSignal): Conne
 
 export function connectToStation(
     { services, book, vault }: ConnectContext,
-    { id, kind }: SavedStation,
-    savedAccess: Access,
+    id: string,
+    { kind, access: savedAccess }: StationDetails,
     lifetime: AbortSignal,
 ): Connection {
     const { network, newId } = services;
@@ -45,8 +43,8 @@ export function connectToStation(
 
     const keyring: Keyring = {
         current: () => access,
-        readPending: () => vault.read(id, 'pending'),
-        keepPending: async (pending) => (book.getState().has(id) ? vault.write(id, 'pending', pending) : undefined),
+        readPending: () => vault.pending.read(id),
+        keepPending: async (pending) => (book.getState().has(id) ? vault.pending.write(id, pending) : undefined),
         async tryOut(candidate) {
             const isStation = await NETWORK_KINDS[kind].recognise(candidate.address, network, lifetime);
             if (!isStation) throw new StationError('notAStation');
@@ -55,7 +53,7 @@ export function connectToStation(
         async adopt(adopted) {
             access = adopted;
             await book.change(id, { access });
-            await vault.write(id, 'pending', null);
+            await vault.pending.write(id, null);
         },
     };
 

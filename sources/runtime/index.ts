@@ -4,7 +4,7 @@ import { startGlance, type Glance } from '@/glance';
 import type { StationHost } from '@/station/host';
 import type { Readable } from '@/storage/readable';
 import { openRecords } from '@/storage/records';
-import type { StorageError } from '@/storage/storageError';
+import type { Report, StorageError } from '@/storage/storageError';
 import { words } from '@/text';
 import { openAccessVault } from './accessVault';
 import { keepAppearance, type Appearance } from './appearance';
@@ -40,9 +40,10 @@ function followStationName({ current }: Switchboard, stations: StationBook): Rea
 
 export function createRuntime(services: Services): Runtime {
     const storageProblem = createStore<StorageError | null>(() => null);
-    const records = openRecords(services.storage, (error) => storageProblem.setState(error, true));
+    const report: Report = (error) => storageProblem.setState(error, true);
+    const records = openRecords(services.storage, report);
     const preferences = records.folder('preferences');
-    const vault = openAccessVault(services.secrets);
+    const vault = openAccessVault(services.secrets, report);
     const stations = createStationBook(records, vault);
     const switchboard = createSwitchboard({ services, book: stations, vault }, preferences);
 

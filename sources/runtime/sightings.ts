@@ -1,14 +1,13 @@
-import { noop } from 'es-toolkit';
 import type { StationCore } from '@/station/core';
 import type { Instant } from '@/station/model/identity';
-import type { StationBook, StationChange } from './stationBook';
+import type { Sighting, StationBook } from './stationBook';
 
 const NOTE_EVERY_MS = 60_000;
 
 /** Keeps the station's last-seen state for the picker. */
 export function noteSightings({ stationId, live, lifetime }: StationCore, book: StationBook): void {
-    const note = (change: StationChange): void => void book.change(stationId, change).catch(noop);
-    const seenAt = (at: Instant): StationChange => ({
+    const note = (sighting: Sighting): void => book.note(stationId, sighting);
+    const seenAt = (at: Instant): Sighting => ({
         lastSeen: { at, version: live.status.getState().version, radios: live.radios.getState()?.size ?? 0 },
     });
     const noteIfOnline = (): void => {

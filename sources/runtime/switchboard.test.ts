@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
+import { createMemoryStore } from '@/storage/memoryStore';
 import { pass } from '../../test/support/fakeClock';
 import { launch, openApp } from '../../test/support/openApp';
 import { NETWORK_KINDS, placeStandIn } from '../../test/support/standIns';
@@ -70,6 +71,50 @@ describe.each(NETWORK_KINDS)('a saved %s station', (kind) => {
         expect(await app.services.secrets.keys()).toEqual([]);
         expect((await app.services.storage.keys()).filter((key) => !key.startsWith('preferences/'))).toEqual([]);
     });
+});
+
+describe('a keychain that fails', () => {
+    function flakyKeychain() {
+        const store = createMemoryStore();
+        return { ...store, get: vi.fn(store.get), remove: vi.fn(store.remove) };
+    }
+
+    it('to read is reported, and tried again when the operator comes back', async () => {
+        const secrets = flakyKeychain();
+        const first = await openApp('token', {}, { secrets });
+        secrets.get.mockRejectedValueOnce(new Error('locked'));
+        const app = await first.relaunch();
+        expect([phaseOf(app), app.runtime.storageProblem.getState().fault]).toEqual(['rejected', 'unreadable']);
+
+        [false, true].forEach((isBack) => app.services.inForeground.setState(isBack));
+        await pass();
+        expect(phaseOf(app)).toBe('online');
+    });
+
+    it('to delete leaves no half-erased station to open, and the next launch finishes', async () => {
+        const secrets = flakyKeychain();
+        const app = await openApp('token', {}, { secrets });
+        secrets.remove.mockRejectedValueOnce(new Error('locked'));
+        await expect(app.runtime.switchboard.delete(app.connection().stationId)).rejects.toThrow('notSaved');
+        expect(app.runtime.stations.getState().size).toBe(0);
+
+        await app.relaunch();
+        expect(await secrets.keys()).toEqual([]);
+    });
+});
+
+it('an edit on a full disk takes effect whole, now and at the next launch', async () => {
+    const app = await openApp('token');
+    const { stationId } = app.connection();
+    const { access } = placeStandIn(app.services.network, 'flowstation', { host: 'valley.test' });
+    app.services.storage.set = () => Promise.reject(new Error('full'));
+    await app.runtime.switchboard.saveAndOpen({ name: 'Valley', kind: 'flowstation', access }, stationId);
+    await pass();
+    expect(phaseOf(app)).toBe('online');
+
+    const again = await app.relaunch();
+    expect(again.runtime.stations.getState().get(stationId)).toMatchObject({ name: 'Valley', address: access.address });
+    expect(phaseOf(again)).toBe('online');
 });
 
 describe('the demo', () => {

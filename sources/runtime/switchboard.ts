@@ -39,15 +39,13 @@ export function createSwitchboard(context: ConnectContext, records: Records): Sw
 
     async function open(id: string | undefined): Promise<void> {
         const station = book.getState().get(id ?? '');
-        const access = station && (await book.accessTo(station));
+        const details = station && (await book.detailsOf(station));
         const wasDemo = current.getState()?.isDemo;
-        switchTo((signal) => (station && access ? connectToStation(context, station, access, signal) : null));
+        switchTo((signal) => (station && details ? connectToStation(context, station.id, details, signal) : null));
 
         // A full disk is reported, but must not keep the operator from a station.
         if (wasDemo) await records.remove('demoOpen').catch(noop);
-        await (station ? records.write('lastStation', LAST_STATION, station.id) : records.remove('lastStation')).catch(
-            noop,
-        );
+        if (station) await records.write('lastStation', LAST_STATION, station.id).catch(noop);
     }
 
     async function openLast(except?: string): Promise<void> {
@@ -77,6 +75,16 @@ export function createSwitchboard(context: ConnectContext, records: Records): Sw
         if (current.getState()?.stationId === id) await openLast(id);
         await book.remove(id);
     }
+
+    /** A keychain that failed once must not leave the station unwatched until the next launch. */
+    async function recoverSecret(): Promise<void> {
+        const connection = current.getState();
+        const station = book.getState().get(connection?.stationId ?? '');
+        if (!station || connection?.keyring?.current().credentials.method !== 'none') return;
+        if ((await book.accessTo(station)).credentials.method !== 'none') await open(station.id);
+    }
+
+    services.inForeground.subscribe((isBack) => isBack && inTurn(recoverSecret));
 
     return {
         current,

@@ -37,6 +37,14 @@ describe('records', () => {
         expect(await store.get('list')).toBe('{"version":2,"data":{}}');
     });
 
+    it('keeps the old record when the new one is too large for Android to read back', async () => {
+        const { records } = setUp();
+        const text = { version: 1, schema: z.string() };
+        await records.write('note', text, 'x'.repeat(1_000_000));
+        await expect(records.write('note', text, '€'.repeat(700_000))).rejects.toMatchObject({ fault: 'notSaved' });
+        expect(await records.read('note', text)).toHaveLength(1_000_000);
+    });
+
     it('clears one folder, and drops what a closed handle writes afterwards', async () => {
         const { store, records } = setUp();
         const deleted = records.folder('a');

@@ -1,8 +1,8 @@
 import { noop } from 'es-toolkit';
 import { decodeRecord, encodeRecord, type RecordFormat } from './recordFormat';
 import { createSerialQueue } from './serialQueue';
-import { StorageError, type StorageFault } from './storageError';
-import type { KeyValueStore } from './stores';
+import { StorageError, type Report, type StorageFault } from './storageError';
+import { MAX_VALUE_BYTES, type KeyValueStore } from './stores';
 
 /** A folder of versioned, schema-checked records. Calls take effect in the order they were made. */
 export interface Records {
@@ -24,7 +24,10 @@ export interface Records {
 
 const SET_ASIDE = '~damaged-';
 
-export function openRecords(store: KeyValueStore, report: (error: StorageError) => void = noop): Records {
+const fitsInRow = (text: string): boolean =>
+    text.length * 3 <= MAX_VALUE_BYTES || new TextEncoder().encode(text).length <= MAX_VALUE_BYTES;
+
+export function openRecords(store: KeyValueStore, report: Report = noop): Records {
     const inTurn = createSerialQueue();
     const safeToReplace = new Set<string>();
 
@@ -55,6 +58,7 @@ export function openRecords(store: KeyValueStore, report: (error: StorageError) 
     async function save<Value>(key: string, format: RecordFormat<Value>, text: string): Promise<void> {
         if (!safeToReplace.has(key)) await load(key, format);
         if (!safeToReplace.has(key)) throw new StorageError('newer', key);
+        if (!fitsInRow(text)) throw new StorageError('notSaved', key);
         await store.set(key, text);
     }
 

@@ -6,6 +6,9 @@ export type StorageFault =
     | 'unreadable'
     | 'notSaved';
 
+/** Tells the operator. */
+export type Report = (error: StorageError) => void;
+
 export class StorageError extends Error {
     constructor(
         readonly fault: StorageFault,

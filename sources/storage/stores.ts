@@ -5,7 +5,10 @@ export interface SecretStore {
     remove(key: string): Promise<void>;
 }
 
-/** Ordinary device storage. One value must stay under 2 MB, which is Android's row limit. */
+/** Android saves a larger value, but can never read it back. */
+export const MAX_VALUE_BYTES = 2_000_000;
+
+/** Ordinary device storage. */
 export interface KeyValueStore extends SecretStore {
     keys(): Promise<readonly string[]>;
 }

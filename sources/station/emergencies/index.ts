@@ -40,7 +40,7 @@ function listOf(kept: KeptLedger, select: (incidents: readonly Incident[]) => In
 }
 
 export function keepIncidents(core: StationCore): Incidents {
-    const kept = keepLedger(core.records.folder('emergencies'));
+    const kept = keepLedger(core.records.folder('emergencies'), core.lifetime);
     const clearing = new Set<Issi>();
     feedLedger(core, kept, clearing);
     core.lifetime.addEventListener('abort', () => void kept.save());

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Readable } from '@/storage/readable';
 import type { RecordFormat } from '@/storage/recordFormat';
 import type { Records } from '@/storage/records';
+import { createSaveRetry } from '@/storage/saveRetry';
 import { createSerialQueue } from '@/storage/serialQueue';
 import { incidentSchema } from './incident';
 import type { Ledger } from './ledger';
@@ -15,7 +16,7 @@ export interface KeptLedger extends Readable<Ledger> {
     /** Settles, and never rejects, once the first read has been tried. */
     ready: Promise<void>;
     change(change: Change): void;
-    /** Saves whatever is unsaved. Never rejects: the failure is reported, and the next change tries again. */
+    /** Saves whatever is unsaved. Never rejects: the failure is reported, and it is tried again later. */
     save(): Promise<void>;
 }
 
@@ -26,7 +27,7 @@ const FORMAT: RecordFormat<Ledger> = {
     schema: z.object({ incidents: z.array(incidentSchema), marks: z.array(z.string()) }),
 };
 
-export function keepLedger(records: Records): KeptLedger {
+export function keepLedger(records: Records, lifetime: AbortSignal): KeptLedger {
     const { setState, ...readable } = createStore(() => EMPTY);
     const inTurn = createSerialQueue();
     const beforeLoad: Change[] = [];
@@ -46,7 +47,8 @@ export function keepLedger(records: Records): KeptLedger {
         stored = ledger;
     }
 
-    const save = (): Promise<void> => inTurn(write).catch(noop);
+    const save = (): Promise<void> => inTurn(write).catch(retry);
+    const retry = createSaveRetry(save, lifetime);
 
     return {
         ...readable,
