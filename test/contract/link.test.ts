@@ -56,6 +56,25 @@ describe.each(NETWORK_KINDS)('the link to a %s station', (kind) => {
         expect(opened.link()).toMatchObject({ phase: 'offline', lastUpdateAt: heardAt, problem: { fault: 'silent' } });
     });
 
+    it('is not taken for live after the phone slept through its silence', async () => {
+        const { driver, standIn, link, seen } = await openDriver(kind);
+        const heardAt = Date.now();
+        standIn.audience.silence();
+        vi.setSystemTime(heardAt + 3_600_000);
+        driver.link.open();
+        expect(link()).toMatchObject({ phase: 'connecting', lastUpdateAt: heardAt });
+        await pass();
+        expect([link().phase, seen('snapshot').length]).toEqual(['online', 2]);
+    });
+
+    it('comes up on a network where each step takes 3 s', async () => {
+        const { driver, network, link } = prepareDriver(kind);
+        network.conditions.carry = (leg, deliver) => setTimeout(deliver, ['request', 'up'].includes(leg) ? 0 : 3000);
+        driver.link.open();
+        await pass(30_000);
+        expect(link().phase).toBe('online');
+    });
+
     it('names an upgrade that never answers', async () => {
         const { driver, network, link } = prepareDriver(kind);
         lose(network, 'upgrade');
@@ -111,6 +130,21 @@ describe.each(NETWORK_KINDS)('the link to a %s station', (kind) => {
         await pass();
         expect(link()).toMatchObject({ phase: 'offline', problem: { fault: 'tooManyRadios' } });
         expect(seen('radio')).toHaveLength(10_000 - 12);
+    });
+
+    it.each([
+        [
+            'call',
+            ({ emit, calls }, id) => emit({ type: 'call', call: { ...[...calls.active.values()][0], id: `${id}` } }),
+        ],
+        ['emergency', ({ emergencies }, issi) => emergencies.raise(issi)],
+    ])('refuses the 1,001st %s', async (type, add) => {
+        const { simulator, link, seen } = await openDriver(kind);
+        simulator.calls.start({ caller: 2620001, talkgroup: 91 });
+        for (let number = 100; number <= 1100; number++) add(simulator, number);
+        await pass();
+        expect(link()).toMatchObject({ phase: 'offline', problem: { fault: 'tooManyRadios' } });
+        expect(new Set(seen(type).map((event) => event.call?.id ?? event.emergency.issi)).size).toBe(1000);
     });
 
     it.each([

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
@@ -7,13 +8,26 @@ import { NO_TIMEOUT, runs } from './budget';
 import { MISHAPS, schedules } from './mishaps';
 import { createScene } from './scene';
 
+/** A listener that throws is only logged. */
+const logged = vi.spyOn(console, 'error');
+
+const isOnline = (scene) => scene.connection().live.link.getState().phase === 'online';
+
+// This runs every simulated second, where `expect` would cost more than the app does.
 async function watch(scene, forMs) {
-    for (let left = forMs; left >= 0; left -= 1000) {
+    for (let left = forMs || 1; left > 0; left -= 1000) {
         await pass(Math.min(left, 1000));
-        const claimsLive = scene.connection().live.link.getState().phase === 'online';
-        if (claimsLive) expect(performance.now() - scene.heard.lastFrameAt, 'silence shown as live').toBeLessThan(9000);
-        expect(scene.weather.openSockets().length, 'open sockets').toBeLessThanOrEqual(1);
-        expect(scene.station().gate?.failures ?? 0, 'failed logins').toBeLessThan(5);
+        assert(!isOnline(scene) || performance.now() - scene.heard.lastFrameAt < 9000, 'silence is shown as live');
+        assert(scene.weather.openSockets().length <= 1, 'two sockets are open');
+        assert((scene.station().gate?.failures ?? 0) < 5, 'the operator is locked out');
+    }
+}
+
+/** Waits out the longest backoff if need be, and then whatever is still on its way. */
+async function recover(scene) {
+    for (let [waitedS, onlineS] = [0, 0]; waitedS < 55 && onlineS < 13; waitedS++) {
+        await watch(scene, 1000);
+        onlineS = isOnline(scene) ? onlineS + 1 : 0;
     }
 }
 
@@ -45,26 +59,31 @@ function expectToMatchStation(scene, { standIn: { simulator }, port }) {
     }
 }
 
-function expectEachEmergencyAlerted({ heard, services }) {
+function expectEachEmergencyAlerted({ heard, notified }) {
     for (const issi of heard.emergencies.keys()) {
-        const alerts = services.alerts.notified.filter((alert) => alert.issi === issi);
+        const alerts = notified.filter((alert) => alert.issi === issi);
         expect(
             alerts.map(({ isReminder }) => isReminder),
             `alerts for ${issi}`,
         ).toBeOneOf([[false], [false, true]]);
+        const [first, reminder] = alerts;
+        if (!reminder) continue;
+        expect(reminder.at - first.at, `the reminder for ${issi}`).toBeGreaterThanOrEqual(60_000);
+        expect(reminder.at, `the reminder for ${issi}`).toBeLessThanOrEqual(heard.endedAt.get(issi) ?? Infinity);
     }
 }
 
-function expectEachCommandSentAtMostOnce({ messages, transmissionsOf }) {
-    for (const { text, port, wasOnline, sentAtOnce, isSettled } of messages) {
-        expect(sentAtOnce, `${text} sent at once`).toBe(wasOnline ? 1 : 0);
-        expect(transmissionsOf(text).map(({ host }) => host)).toEqual(wasOnline ? [`station.test:${port}`] : []);
-        expect(isSettled, `${text} settled`).toBe(true);
+function expectEachCommandSentAtMostOnce({ commands, transmissionsOf }) {
+    for (const { mark, port, wasOnline, sentAtOnce, isSettled } of commands) {
+        expect(sentAtOnce, `${mark} sent at once`).toBe(wasOnline ? 1 : 0);
+        expect(transmissionsOf(mark).map(({ host }) => host)).toEqual(wasOnline ? [`station.test:${port}`] : []);
+        expect(isSettled, `${mark} settled`).toBe(true);
     }
 }
 
 async function play(kind, schedule) {
     resetClock();
+    logged.mockClear();
     const scene = await createScene(kind);
     const { switchboard } = scene.runtime;
     for (const { mishap, dice, thenWaitMs } of schedule) {
@@ -75,7 +94,7 @@ async function play(kind, schedule) {
     scene.weather.calm();
     scene.restoreCredentials();
     scene.services.inForeground.setState(true);
-    await watch(scene, 45_000);
+    await recover(scene);
     // Only refused credentials may need the operator. From everything else the app comes back by itself.
     const { link } = scene.connection().driver;
     if (link.status.getState().phase === 'rejected') link.retryNow();
@@ -90,7 +109,7 @@ async function play(kind, schedule) {
 
     for (const { simulator } of scene.services.network.hosts.values()) simulator.power.halt();
     await pass(1);
-    expect([vi.getTimerCount(), scene.weather.openSockets()]).toEqual([0, []]);
+    expect([vi.getTimerCount(), scene.weather.openSockets(), logged.mock.calls]).toEqual([0, [], []]);
 }
 
 it.each(NETWORK_KINDS)(

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { noop } from 'es-toolkit';
 import { vi } from 'vitest';
 
 const pick = (items, dice) => [...items][dice % Math.max(1, [...items].length)];
@@ -23,12 +22,14 @@ export const MISHAPS = {
     jumpClock: (_scene, dice) => vi.setSystemTime(Date.now() + (dice - 50) * 600_000),
     switchStation: (scene) => scene.switchStation(),
     deleteStation: (scene) => scene.deleteStation(),
-    sendMessage: (scene) => scene.sendMessage(),
-    kick: (scene, dice) =>
-        void scene
-            .connection()
-            .driver.radios.kick(2620001 + (dice % 12))
-            .catch(noop),
+    sendMessage: (scene) => scene.command(({ messages }, mark) => messages.send(2620001, `order ${mark}`)),
+    regroup: (scene) =>
+        scene.command(({ radios }, talkgroup) => radios.regroup({ issi: 2620002, talkgroup, action: 'add' })),
+    kick: (scene) =>
+        scene.command(({ radios }, issi) => {
+            whileOn((simulator) => simulator.radios.register(issi))(scene);
+            return radios.kick(issi);
+        }),
     emergency: whileOn((simulator, _dice, scene) => simulator.emergencies.raise(scene.newIssi())),
     emergencyEnds: whileOn(({ emergencies }, dice) => {
         if (emergencies.active.size > 0) emergencies.end(pick(emergencies.active.keys(), dice), 'timeout');
@@ -46,7 +47,10 @@ export const schedules = fc.array(
             { weight: 1, arbitrary: fc.constantFrom('sendMessage', 'emergency', 'calm', 'foreground') },
         ),
         dice: fc.nat(99),
-        thenWaitMs: fc.constantFrom(0, 0, 50, 1000, 4000, 12_000),
+        thenWaitMs: fc.oneof(
+            { weight: 40, arbitrary: fc.constantFrom(0, 0, 50, 1000, 4000, 12_000) },
+            { weight: 1, arbitrary: fc.constant(61_000) },
+        ),
     }),
     { minLength: 3, maxLength: 16, size: 'max' },
 );

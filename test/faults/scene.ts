@@ -1,30 +1,36 @@
-import { noop } from 'es-toolkit';
+import { difference, noop } from 'es-toolkit';
+import { createFakeAlerts } from '../fakes/alerts';
 import { createMemoryNetwork } from '../fakes/memoryNetwork';
 import { pass } from '../support/fakeClock';
 import { launch } from '../support/openApp';
 import { CREDENTIALS, placeStandIn } from '../support/standIns';
 import { createWeather } from './weather';
 
-function emergenciesIn(text) {
-    const frame = text.includes('emergenc') ? JSON.parse(text) : {};
+/** The radios that a frame says are in an emergency, and which of the known ones it says are not. */
+function emergenciesIn(text, known) {
+    const { type, ...frame } = text.includes('emergenc') ? JSON.parse(text) : {};
     const payload = frame.data ?? frame;
-    if (frame.type === 'snapshot') return payload.emergencies.filter(({ state }) => state !== 'cleared');
-    return frame.type === 'emergency_added' || (frame.type === 'emergency' && payload.state === 'active')
-        ? [payload]
-        : [];
+    const listed = type === 'snapshot' ? payload.emergencies : type?.startsWith('emergency') ? [payload] : [];
+    const issisOf = (emergencies) => emergencies.map(({ issi }) => issi);
+    const active = issisOf(listed.filter(({ state }) => state !== 'cleared' && type !== 'emergency_removed'));
+    return { active, ended: difference(type === 'snapshot' ? known() : issisOf(listed), active) };
 }
 
 /** Notes what really reaches the app, as the measure of what the app then claims. */
 function tap(network) {
-    const heard = { lastFrameAt: 0, emergencies: new Map() };
+    const heard = { lastFrameAt: 0, emergencies: new Map(), endedAt: new Map() };
     const { openSocket } = network;
     network.openSocket = (request, listener) =>
         openSocket(request, {
             ...listener,
             received(text) {
                 heard.lastFrameAt = performance.now();
-                for (const { issi } of emergenciesIn(text))
-                    heard.emergencies.set(issi, Number(new URL(request.url).port));
+                const port = Number(/:(\d+)/.exec(request.url)[1]);
+                const known = () =>
+                    [...heard.emergencies.keys()].filter((issi) => heard.emergencies.get(issi) === port);
+                const { active, ended } = emergenciesIn(text, known);
+                for (const issi of active) heard.emergencies.set(issi, port);
+                for (const issi of ended) if (!heard.endedAt.has(issi)) heard.endedAt.set(issi, performance.now());
                 listener.received(text);
             },
         });
@@ -42,7 +48,9 @@ export async function createScene(kind) {
     const network = createMemoryNetwork();
     const weather = createWeather(network);
     const heard = tap(network);
-    const app = await launch({ network });
+    const notified = [];
+    const notify = async (alert) => void notified.push({ ...alert, at: performance.now() });
+    const app = await launch({ network, alerts: { ...createFakeAlerts(), notify } });
     const { switchboard, stations } = app.runtime;
 
     const sites = [];
@@ -55,20 +63,21 @@ export async function createScene(kind) {
 
     const openSite = () => sites.find(({ id }) => id === app.connection().stationId);
     const savedSites = () => sites.filter(({ id }) => stations.getState().has(id));
-    const messages = [];
+    const commands = [];
     let lastIssi = 3_000_000;
 
-    /** Each request or socket that the app has put this text on. */
-    const transmissionsOf = (text) => [
-        ...network.requests.filter(({ body }) => body.includes(text)),
-        ...network.sockets.flatMap((socket) => socket.sent.filter((sent) => sent.includes(text)).map(() => socket)),
+    /** Each request or socket that the app has put this mark on. */
+    const transmissionsOf = (mark) => [
+        ...network.requests.filter(({ method, path, body }) => method !== 'GET' && (path + body).includes(mark)),
+        ...network.sockets.flatMap((socket) => socket.sent.filter((sent) => sent.includes(mark)).map(() => socket)),
     ];
 
     return {
         ...app,
         weather,
         heard,
-        messages,
+        commands,
+        notified,
         savedSites,
         transmissionsOf,
         station: () => openSite().standIn,
@@ -77,16 +86,16 @@ export async function createScene(kind) {
         restoreCredentials: () => sites.forEach(({ standIn }) => setCredentials(standIn, CREDENTIALS[kind], '')),
         switchStation: () => switchboard.open((savedSites().find((site) => site !== openSite()) ?? openSite()).id),
         deleteStation: () => savedSites().length > 1 && switchboard.delete(openSite().id),
-        async sendMessage() {
+        /** The command gets an ISSI of its own, by which it is found in the traffic. */
+        async command(send) {
             const { driver, live } = app.connection();
-            const message = { text: `order ${messages.length}.`, port: openSite().port, isSettled: false };
             const wasOnline = live.link.getState().phase === 'online';
-            void driver.messages
-                .send(2620001, message.text)
+            const command = { mark: ++lastIssi, port: openSite().port, wasOnline, isSettled: false };
+            void send(driver, command.mark)
                 .catch(noop)
-                .then(() => (message.isSettled = true));
+                .then(() => (command.isSettled = true));
             await pass();
-            messages.push(Object.assign(message, { wasOnline, sentAtOnce: transmissionsOf(message.text).length }));
+            commands.push(Object.assign(command, { sentAtOnce: transmissionsOf(command.mark).length }));
         },
     };
 }

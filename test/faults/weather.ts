@@ -7,15 +7,17 @@ export function createWeather(network) {
 
     network.conditions.carry = (leg, deliver, socket) => {
         if (leg === 'upgrade' && weather.upgradesHang) return;
-        let dueAt = performance.now() + weather.latencyMs + (leg === 'reply' ? weather.replyDelayMs : 0);
-        if (socket) {
-            dueAt = Math.max(dueAt, busyUntil.get(socket) ?? 0);
-            busyUntil.set(socket, dueAt);
-        }
+        const delayMs = weather.latencyMs + (leg === 'reply' ? weather.replyDelayMs : 0);
         const times = leg === 'down' && weather.duplicates ? 2 : 1;
-        setTimeout(() => {
+        const arrive = () => {
             for (let time = 0; time < times && !deadSockets.has(socket); time++) deliver();
-        }, dueAt - performance.now());
+        };
+        // A fake timer costs far more than a microtask.
+        if (delayMs === 0 && !(busyUntil.get(socket) >= performance.now())) return queueMicrotask(arrive);
+
+        const dueAt = Math.max(performance.now() + delayMs, busyUntil.get(socket) ?? 0);
+        if (socket) busyUntil.set(socket, dueAt);
+        setTimeout(arrive, dueAt - performance.now());
     };
 
     const openSockets = () => network.sockets.filter((socket) => socket.isOpen);

@@ -39,5 +39,5 @@ export async function openApp(kind, options = {}, overrides = {}) {
     const { standIn, access } = placeStandIn(app.services.network, kind, options);
     await app.runtime.switchboard.saveAndOpen({ name: 'Hilltop', kind, access });
     await pass();
-    return { ...app, standIn, access, simulator: standIn.simulator };
+    return { ...app, kind, standIn, access, simulator: standIn.simulator };
 }

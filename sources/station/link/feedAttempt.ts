@@ -16,6 +16,8 @@ export interface Feed {
 export interface FeedAttempt {
     send(text: string): void;
     lastHeardAt(): Instant | null;
+    /** Whether the feed fell silent unnoticed, as when the phone slept and its timers with it. */
+    isOverdue(): boolean;
     stop(): void;
 }
 
@@ -51,6 +53,11 @@ export function attemptFeed(feed: Feed, listener: AttemptListener): FeedAttempt 
         else if (feed.ping && stage === 'live' && quietSeconds % PING_EVERY_S === 0) socket?.send(feed.ping);
     }, 1000);
 
+    function enter(next: Stage): void {
+        stage = next;
+        quietSeconds = 0;
+    }
+
     function stop(): void {
         if (stopped) return;
         stopped = true;
@@ -72,8 +79,7 @@ export function attemptFeed(feed: Feed, listener: AttemptListener): FeedAttempt 
         const wasLive = stage === 'live';
         if (!wasLive && frame?.type !== 'snapshot') return;
 
-        stage = 'live';
-        quietSeconds = 0;
+        enter('live');
         lastHeardAt = Date.now();
         frame?.deliver();
         if (!wasLive && !stopped) listener.online();
@@ -81,9 +87,9 @@ export function attemptFeed(feed: Feed, listener: AttemptListener): FeedAttempt 
 
     function upgrade(request: SocketRequest): void {
         if (stopped) return;
-        stage = 'upgrading';
+        enter('upgrading');
         socket = feed.network.openSocket(request, {
-            opened: () => (stage = 'awaitingSnapshot'),
+            opened: () => enter('awaitingSnapshot'),
             received,
             closed: () => fail(new StationError(stage === 'upgrading' ? 'feedBlocked' : 'unreachable')),
         });
@@ -91,5 +97,10 @@ export function attemptFeed(feed: Feed, listener: AttemptListener): FeedAttempt 
 
     feed.prepare().then(upgrade).catch(fail);
 
-    return { send: (text) => socket?.send(text), lastHeardAt: () => lastHeardAt, stop };
+    return {
+        send: (text) => socket?.send(text),
+        lastHeardAt: () => lastHeardAt,
+        isOverdue: () => lastHeardAt !== null && Date.now() - lastHeardAt > GIVE_UP_AFTER_S * 1000,
+        stop,
+    };
 }

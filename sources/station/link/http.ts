@@ -5,6 +5,8 @@ import type { Network } from '@/station/model/network';
 import { StationError } from '@/station/model/stationError';
 
 export const ANSWER_TIMEOUT_MS = 10_000;
+/** As in `Bearer …` or `session=…`. A shorter one would match ordinary words. */
+const SECRET_IN_HEADER = /^\w+[ =](.{8,})/;
 
 export interface HttpRequest {
     method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -38,11 +40,17 @@ function transportFault(error: unknown): StationError {
 
 /** Replies from something that stands between the phone and the station. */
 function middlemanFault({ status, header }: HttpReply): StationError | null {
-    if (status >= 300 && status < 400) return new StationError('redirected', header('location').split('?')[0]);
+    if (status >= 300 && status < 400) return new StationError('redirected', header('location').split(/[?#]/)[0]);
     if (status >= 502 && status <= 504) return new StationError('gateway', String(status));
     if (status === 511) return new StationError('notAStation');
     if (status === 401 && /^basic/i.test(header('www-authenticate'))) return new StationError('basicAuth');
     return null;
+}
+
+/** Some servers quote the request in an error, and the app shows errors. */
+function withoutSecrets(text: string, sent: HttpRequest['headers'] = {}): string {
+    const secrets = Object.values(sent).flatMap((value) => SECRET_IN_HEADER.exec(value)?.[1] ?? []);
+    return secrets.reduce((rest, secret) => rest.replaceAll(secret, '…'), text);
 }
 
 export function createHttp(network: Network, signal: AbortSignal): Http {
@@ -73,7 +81,8 @@ export function createHttp(network: Network, signal: AbortSignal): Http {
 
         const replyHeaders = AxiosHeaders.from(response.headers as AxiosHeaders);
         const header = (name: string): string => String(replyHeaders.get(name) ?? '');
-        const reply = { status: response.status, header, text: response.data };
+        const { status, data } = response;
+        const reply = { status, header, text: status < 400 ? data : withoutSecrets(data, headers) };
         const fault = middlemanFault(reply);
         if (fault) throw fault;
         return reply;

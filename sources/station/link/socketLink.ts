@@ -61,6 +61,7 @@ export function createSocketLink(feed: Feed, lifetime: AbortSignal): SocketLink 
         drop,
         close,
         open() {
+            if (attempt?.isOverdue()) close();
             if (!isRejected()) connect();
         },
         retryNow() {

@@ -3,9 +3,9 @@ import type { Emit, StationEvents } from '@/station/model/events';
 import { requireOnline } from '@/station/model/link';
 import type { SocketRequest } from '@/station/model/network';
 import { StationError } from '@/station/model/stationError';
+import { limitCounts } from './countLimits';
 import { createFrameRouter, type FrameFormat, type Frames, type FrameSchemas } from './frameRouter';
 import { createEventHub } from './listeners';
-import { limitRadios } from './radioLimit';
 import { createSocketLink, type SocketLink } from './socketLink';
 import { createStationApi, type SignedSend, type StationApi } from './stationApi';
 
@@ -43,7 +43,7 @@ export function createWire<Schemas extends FrameSchemas>(
         link,
         frames,
         events,
-        emit: limitRadios(emit, () => link.drop(new StationError('tooManyRadios'))),
+        emit: limitCounts(emit, () => link.drop(new StationError('tooManyRadios'))),
         // A rejected command leaves a working feed alone: it may yet bring an emergency.
         api: createStationApi(async (request) => {
             requireOnline(link);

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { valueAt } from '@/station/config/document/values';
 import { ascendingSet, usableEntries } from '@/station/link/decoding';
 import type { ConfigEdit, ConfigTable } from '@/station/model/config';
@@ -15,7 +16,10 @@ export interface Security {
 const LIST = ['security', 'issi_whitelist'];
 const MODE = ['security', 'whitelist_mode'];
 
-export const entriesSchema = usableEntries(identitySchema).transform(ascendingSet);
+const usableIssis = usableEntries(identitySchema).transform(ascendingSet);
+
+/** A list is written back whole, so one that is only partly understood must not be read at all. */
+export const entriesSchema = z.array(z.number()).transform((numbers) => usableIssis.parse(numbers));
 
 function modeNamed(name: string): WhitelistMode {
     if (['open', 'off', 'disabled'].includes(name)) return 'open';
@@ -25,7 +29,7 @@ function modeNamed(name: string): WhitelistMode {
 export function securityIn(values: ConfigTable | null): Security {
     return {
         mode: modeNamed(String(valueAt(values, MODE)).trim().toLowerCase()),
-        entries: entriesSchema.safeParse(valueAt(values, LIST)).data ?? [],
+        entries: usableIssis.safeParse(valueAt(values, LIST)).data ?? [],
     };
 }
 

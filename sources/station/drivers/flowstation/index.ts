@@ -14,7 +14,7 @@ import { createInstruments } from './instruments';
 import { createIntegrations, createWifi } from './integrations';
 import { createMaintenance } from './maintenance';
 import { createRadioControl } from './radioControl';
-import { followSelectedTalkgroups, radiosOf, translateRadioFrames } from './radioFeed';
+import { followHandovers, followSelectedTalkgroups, radiosOf, translateRadioFrames } from './radioFeed';
 import { recognise } from './recognise';
 import { createSession, type FlowSession } from './session';
 import { createStationClock } from './stationClock';
@@ -56,6 +56,7 @@ function createDriver(setup: DriverSetup): StationDriver {
     const roster = followRadios(wire.events);
     translateSnapshots(wire);
     translateRadioFrames(wire, roster);
+    followHandovers(wire, roster);
     followSelectedTalkgroups(wire, roster);
     const config = createConfig(wire);
 

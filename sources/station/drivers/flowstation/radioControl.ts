@@ -48,6 +48,7 @@ export function createRadioControl(
         async regroup(regroup) {
             const { issi, talkgroup: gssi } = regroup;
             const attach = regroup.action === 'add';
+            const { reportsRegroupAnswer } = capabilities();
             const isDone = (): boolean => {
                 const radio = roster.get(issi);
                 return radio !== undefined && isRedundant(regroup, radio);
@@ -60,7 +61,7 @@ export function createRadioControl(
                 { type: 'dgna', issi, gssi, attach, mnemonic: regroup.name },
                 {
                     watch({ confirm, refuse }) {
-                        if (!capabilities().reportsRegroupAnswer) {
+                        if (!reportsRegroupAnswer) {
                             return wire.events.on('radio', () => isDone() && confirm());
                         }
                         return wire.frames.on('dgna_status', (status) => {
@@ -70,6 +71,7 @@ export function createRadioControl(
                             else refuse(status.detail);
                         });
                     },
+                    refusalWarning: reportsRegroupAnswer ? undefined : new RegExp(`^DGNA: .*ISSI ${issi}\\b`),
                 },
             );
         },

@@ -75,6 +75,17 @@ export function translateRadioFrames({ frames, emit }: FlowWire, roster: Readonl
     });
 }
 
+/** A radio that leaves the cell it is listed on has gone to another station, and is never deregistered. */
+export function followHandovers({ frames, emit }: FlowWire, roster: ReadonlyMap<Issi, Radio>): void {
+    let cells = new Map<Issi, number>();
+    frames.on('snapshot', ({ ms }) => (cells = new Map(ms.map(({ issi, cell }) => [issi, cell]))));
+    frames.on('ms_registered', ({ issi }) => cells.delete(issi));
+    frames.on('ms_cell', ({ issi, cell }) => roster.has(issi) && cells.set(issi, cell));
+    frames.on('ms_moved_away', ({ issi, cell }) => {
+        if (roster.has(issi) && cell === (cells.get(issi) ?? 0)) emit({ type: 'radio.left', issi });
+    });
+}
+
 /** The station infers a radio's selected talkgroup from where it last spoke, but says so only in snapshots. */
 export function followSelectedTalkgroups({ events, emit }: FlowWire, roster: ReadonlyMap<Issi, Radio>): void {
     events.on('call', ({ call }) => {

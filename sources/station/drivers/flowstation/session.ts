@@ -21,6 +21,7 @@ interface Login {
     unconfirmed: number[];
 }
 
+const ASKS_FOR_LOGIN = 'please log in';
 const SAFE_FAILURES = 4;
 const FAILURES_LAPSE_MS = 30 * 60_000;
 
@@ -77,6 +78,8 @@ export function createSession(http: Http, access: () => Access): FlowSession {
         const cookieSent = login.cookie;
         const reply = await sendInTime();
         if (reply.status !== 401) return reply;
+        // On another network the same address can be another device, which must not be given the password.
+        if (!reply.text.includes(ASKS_FOR_LOGIN)) throw new StationError('notAStation');
 
         if (login.cookie === cookieSent) {
             login.underWay ??= logIn(http, login).finally(() => (login.underWay = null));

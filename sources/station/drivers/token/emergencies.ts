@@ -9,7 +9,7 @@ type WireEmergency = TokenFrame<'emergency'>;
 const MAX_RECOVERED = 100;
 
 /** The id alone will not do, because a station may count from one again after a restart. */
-const refOf = ({ id, at }: WireEmergency): string | null => (at === null ? null : `${id} ${at}`);
+const refOf = ({ id, issi, at }: WireEmergency): string | null => (at === null ? null : `${id ?? issi} ${at}`);
 
 function toEmergency(frame: WireEmergency, wire: TokenWire): Emergency {
     const { issi, lat, lon, state, reason } = frame;
@@ -61,7 +61,7 @@ export function createEmergencies(wire: TokenWire): EmergencyControl {
     return {
         async clear(issi) {
             const id = active.get(issi)?.id;
-            if (id === undefined) throw new StationError('refused');
+            if (!id) throw new StationError('refused');
             await wire.api.text({ method: 'POST', path: `/emergencies/${encodeURIComponent(id)}/clear` });
         },
     };

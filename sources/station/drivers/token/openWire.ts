@@ -1,4 +1,4 @@
-import { createHttp } from '@/station/link/http';
+import { createHttp, isHtml } from '@/station/link/http';
 import { createWire } from '@/station/link/wire';
 import { originOf, type Access } from '@/station/model/access';
 import type { DriverSetup } from '@/station/model/driver';
@@ -23,7 +23,8 @@ export function openWire(setup: DriverSetup): TokenWire {
             const access = setup.access();
             const headers = { ...request.headers, ...bearerHeader(access) };
             const reply = await http(access.address, { ...request, path: API_ROOT + request.path, headers });
-            if (reply.status === 401) throw new StationError('tokenRejected');
+            // A web page is another device at that address, and a rejection would end all further attempts.
+            if (reply.status === 401) throw new StationError(isHtml(reply) ? 'notAStation' : 'tokenRejected');
             return reply;
         },
         async prepare(api) {

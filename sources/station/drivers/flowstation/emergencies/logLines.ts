@@ -1,5 +1,5 @@
 import type { Emergency, EmergencyEnd } from '@/station/model/emergency';
-import type { Issi } from '@/station/model/identity';
+import { identitySchema, type Issi } from '@/station/model/identity';
 
 /** Each happening is logged by the radio stack, and once more in a summary that only snapshots carry. */
 export type EmergencyLine =
@@ -27,21 +27,25 @@ const REASONS = new Map<string | undefined, EmergencyEnd['reason']>([
     ['timeout', 'timeout'],
 ]);
 
+const identityOf = (digits?: string): number | null => identitySchema.safeParse(Number(digits)).data ?? null;
+
 function fieldsOf(patterns: RegExp[], text: string): Record<string, string | undefined> | undefined {
     return patterns.find((pattern) => pattern.test(text))?.exec(text)?.groups;
 }
 
 export function readEmergencyLine(text: string): EmergencyLine | null {
     const start = fieldsOf(STARTS, text);
-    if (start && Number(start.issi)) {
-        const { issi, summary, number, talkgroup, peer } = start;
-        const call = talkgroup || peer ? { talkgroup: Number(talkgroup) || null, peer: Number(peer) || null } : null;
-        return { type: 'start', issi: Number(issi), isSummary: Boolean(summary), call, callNumber: number };
+    const caller = start && identityOf(start.issi);
+    if (caller) {
+        const { summary, number, talkgroup, peer } = start;
+        const call = talkgroup || peer ? { talkgroup: identityOf(talkgroup), peer: identityOf(peer) } : null;
+        return { type: 'start', issi: caller, isSummary: Boolean(summary), call, callNumber: number };
     }
     const end = fieldsOf(ENDS, text);
-    if (end) {
+    const issi = end && identityOf(end.issi);
+    if (issi) {
         const reason = REASONS.get(end.reason) ?? 'unknown';
-        return { type: 'end', issi: Number(end.issi), isSummary: Boolean(end.summary), reason };
+        return { type: 'end', issi, isSummary: Boolean(end.summary), reason };
     }
     const callEnd = fieldsOf(CALL_ENDS, text);
     return callEnd ? { type: 'callEnd', callNumber: callEnd.number } : null;

@@ -7,6 +7,9 @@ const catalog = usableEntries(z.object({ gssi: issi, mnemonic: orNull(z.string()
 /** Only the Bost fork sends dBm. */
 const signal = { rssi_dbfs: orNull(z.number()), rssi_dbm: orNull(z.number()) };
 
+/** Only the Bost fork has several cells, and hands radios over to other stations. */
+const cell = z.int().catch(0);
+
 export const secondsAgo = z.number().min(0).max(1e9).catch(0);
 
 export const snapshotRadio = z.object({
@@ -17,12 +20,15 @@ export const snapshotRadio = z.object({
     registered_at: orNull(z.number().positive().max(1e11)),
     last_seen_secs_ago: secondsAgo,
     energy_saving_mode: z.number().catch(0),
+    cell,
     ...signal,
 });
 
 export const radioFrames = {
     ms_registered: z.object({ issi }),
     ms_deregistered: z.object({ issi }),
+    ms_cell: z.object({ issi, cell }),
+    ms_moved_away: z.object({ issi, cell }),
     ms_rssi: z.object({ issi, ...signal }),
     ms_groups: z.object({ issi, groups }),
     ms_groups_detach: z.object({ issi, groups }),

@@ -3,9 +3,12 @@ import { orNull } from '@/station/link/decoding';
 import { identitySchema } from '@/station/model/identity';
 import { stationTime, wireId } from './fields';
 
-/** Only the id and the ISSI must be right: an emergency with a garbled time is still an emergency. */
+/** The id goes on the record of emergencies, which must stay small enough to save. */
+const MAX_ID_LENGTH = 200;
+
+/** Only the ISSI must be right: an emergency with a garbled time is still an emergency. */
 export const wireEmergency = z.object({
-    id: wireId,
+    id: orNull(wireId.pipe(z.string().max(MAX_ID_LENGTH))),
     issi: identitySchema,
     at: orNull(stationTime),
     lat: orNull(z.number().min(-90).max(90)),
