@@ -35,7 +35,7 @@ interface Heard extends Pick<RfReport, 'quality' | 'sdrState'> {
 const SILENT_AFTER_S = 3;
 /** Longer than the link takes to notice a dead network, which must not pass for a dead SDR. */
 const DOWN_AFTER_S = 10;
-const TREND: TrailShape = { stepMs: 1000, spanMs: 61_000 };
+const TREND: TrailShape = { stepMs: 3000, spanMs: 61_000 };
 const IDLE: Meters = { feed: 'awaited', lastFrameAt: null, quality: null, evmTrail: [], merTrail: [], sdr: null };
 
 function sdrOf(feed: Meters['feed'], { sdrState, quietSeconds }: Heard): Meters['sdr'] {

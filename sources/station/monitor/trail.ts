@@ -4,15 +4,16 @@ import type { Instant } from '@/station/model/identity';
 export type Trail = readonly { at: Instant; value: number }[];
 
 export interface TrailShape {
-    /** A later value within one step replaces the earlier. */
+    /** Only the first value of each step is kept. */
     stepMs: number;
     spanMs: number;
 }
 
 /** A missing value ends the trail, so that no line is drawn across a time that was not measured. */
 export function extendTrail(trail: Trail, value: number | null, { stepMs, spanMs }: TrailShape): Trail {
-    if (value === null) return [];
+    if (value === null) return trail.length > 0 ? [] : trail;
     const at = Date.now();
-    const stepStart = at - (at % stepMs);
-    return [...trail.filter((point) => point.at >= at - spanMs && point.at < stepStart), { at, value }];
+    const last = trail.at(-1);
+    if (last && Math.floor(last.at / stepMs) === Math.floor(at / stepMs)) return trail;
+    return [...trail.filter((point) => point.at >= at - spanMs && point.at < at), { at, value }];
 }

@@ -7,20 +7,20 @@ import { paletteOf, waterfallBitmap } from './waterfallBitmap';
 
 describe('a trace', () => {
     it('runs from 0 dBFS at the top to −140 at the bottom, and stays inside the plot', () => {
-        expect(tracePath([6, -70, -140, -240], 100)).toBe('M0 0L1024 2048L2048 4096L3072 4096H4096');
+        expect(tracePath([6, -70, -140, -240], 100)).toBe('M0 0L256 512L512 1024L768 1024H1024');
     });
 
     it('is nothing for no bins, and a level line for constant ones', () => {
         expect(tracePath([], 100)).toBe('');
-        expect(tracePath([-35], 100)).toBe('M0 1024H4096');
-        expect(tracePath(Array(512).fill(-35), 2)).toBe('M0 1024L2048 1024H4096');
+        expect(tracePath([-35], 100)).toBe('M0 256H1024');
+        expect(tracePath(Array(512).fill(-35), 2)).toBe('M0 256L512 256H1024');
     });
 
     it('keeps a spur of one bin, at its own frequency, however narrow the plot', () => {
         fc.assert(
             fc.property(fc.nat(511), fc.integer({ min: 1, max: 900 }), (bin, columns) => {
                 const points = tracePath(Array(512).fill(-105).with(bin, -35), columns).match(/\d+ \d+/g);
-                expect(points).toContain(`${bin * 8} 1024`);
+                expect(points).toContain(`${bin * 2} 256`);
                 expect(points).toHaveLength(Math.min(columns, 512));
             }),
         );
@@ -35,7 +35,7 @@ it('draws I to the right and Q upwards, out to 1.5', () => {
             [0, 0.75],
             [-9, -9],
         ]),
-    ).toBe('M2048 2048h1M3072 2048h1M2048 1024h1M0 4096h1');
+    ).toBe('M512 512h1M768 512h1M512 256h1M0 1024h1');
     expect(dotsPath([])).toBe('');
 });
 

@@ -2,7 +2,7 @@ import { clamp, range } from 'es-toolkit';
 import { positionOf, type Tuning } from '@/station/monitor/spectrum';
 
 /** Paths are drawn in a square of this side, which is stretched over the plot. */
-export const SIDE = 4096;
+export const SIDE = 1024;
 
 /** Fixed, so that a level which moves on the plot has really moved. */
 export const FLOOR_DBFS = -140;
