@@ -67,6 +67,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
         borderRadius: radius.dialog,
         backgroundColor: theme.colors.card,
     },
-    input: { maxHeight: 132, textAlignVertical: 'top' },
+    input: { maxHeight: 132, textAlignVertical: 'top', _web: { fieldSizing: 'content' } },
     controls: { paddingLeft: space.md, paddingRight: space.sm, paddingBottom: space.xs },
 }));

@@ -42,7 +42,11 @@ export const MessageRow = memo(function MessageRow({ message, onOpen }: MessageR
             <Column grow>
                 <Row>
                     <Column grow>
-                        {isIncoming ? <RadioTitle issi={from} /> : <AppText numberOfLines={1}>{destination}</AppText>}
+                        {radio ? (
+                            <RadioTitle issi={radio} prefix={isIncoming ? '' : words.traffic.to('')} />
+                        ) : (
+                            <AppText numberOfLines={1}>{destination}</AppText>
+                        )}
                     </Column>
                     <AppText variant="caption" ink="secondary">
                         {formatMoment(at)}
@@ -50,7 +54,11 @@ export const MessageRow = memo(function MessageRow({ message, onOpen }: MessageR
                 </Row>
                 <Row align="flex-start">
                     <Column grow>
-                        <AppText variant="detail" ink={text === '' ? 'secondary' : 'text'}>
+                        <AppText
+                            variant="detail"
+                            ink={text === '' ? 'secondary' : 'text'}
+                            numberOfLines={radio ? 3 : undefined}
+                        >
                             {describeMessage(message)}
                         </AppText>
                     </Column>

@@ -23,7 +23,7 @@ const heard = z.object({
     talkgroup: orNull(identitySchema),
     peerIssi: orNull(identitySchema),
     at: stationTime,
-    durationS: orNull(z.int().min(0)),
+    durationS: orNull(z.number().min(0)),
 });
 
 const sds = z.object({
