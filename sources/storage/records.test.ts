@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { z } from 'zod';
 import { keepValue } from './keptValue';
 import { createMemoryStore } from './memoryStore';
@@ -43,6 +43,16 @@ describe('records', () => {
         await records.write('note', text, 'x'.repeat(1_000_000));
         await expect(records.write('note', text, '€'.repeat(700_000))).rejects.toMatchObject({ fault: 'notSaved' });
         expect(await records.read('note', text)).toHaveLength(1_000_000);
+    });
+
+    it('estimates the size of a long history from a few reads', async () => {
+        const { store, records } = setUp();
+        for (let chunk = 0; chunk < 250; chunk++) await store.set(`a/texts/${chunk}`, 'x'.repeat(1000));
+        await store.set('a/names', 'x'.repeat(7));
+        const reads = vi.spyOn(store, 'get');
+
+        expect(await records.folder('a').size()).toBe(250_007);
+        expect(reads).toHaveBeenCalledTimes(4);
     });
 
     it('clears one folder, and drops what a closed handle writes afterwards', async () => {

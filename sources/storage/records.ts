@@ -1,4 +1,5 @@
 import { noop } from 'es-toolkit';
+import { estimateSize } from './estimateSize';
 import { decodeRecord, encodeRecord, type RecordFormat } from './recordFormat';
 import { createSerialQueue } from './serialQueue';
 import { StorageError, type Report, type StorageFault } from './storageError';
@@ -14,7 +15,7 @@ export interface Records {
     /** The records in this folder and below it, without those that were set aside. */
     names(): Promise<string[]>;
     folder(name: string): Records;
-    /** Characters stored in this folder and below it. Reads all of them. */
+    /** About how many characters are stored in this folder and below it. */
     size(): Promise<number>;
     /** Removes everything in this folder and below it. */
     clear(): Promise<void>;
@@ -81,12 +82,7 @@ export function openRecords(store: KeyValueStore, report: Report = noop): Record
                 return all.filter((key) => !key.includes(SET_ASIDE)).map((key) => key.slice(prefix.length));
             },
             folder: (name) => openFolder(`${prefix}${name}/`, isClosed),
-            size: () =>
-                run('unreadable', prefix, async () => {
-                    let total = 0;
-                    for (const key of await keys()) total += (await store.get(key))?.length ?? 0;
-                    return total;
-                }),
+            size: () => run('unreadable', prefix, async () => estimateSize(store, await keys())),
             clear: () =>
                 change(prefix, async () => {
                     for (const key of await keys()) await store.remove(key);
