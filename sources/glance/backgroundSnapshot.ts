@@ -15,11 +15,22 @@ function attemptEnded({ live, lifetime }: Connection): Promise<void> {
     });
 }
 
+export interface GlanceHost extends StationHost {
+    /** Whether the station turned the sign-in down when it was last open, in this launch or an earlier one. */
+    wasRejected(stationId: string): boolean;
+}
+
+/** Each launch would send a refused password again, and five of those lock the operator out. */
+async function risksLockout(host: GlanceHost, { stationId, keyring }: Connection): Promise<boolean> {
+    if (keyring?.current().credentials.method !== 'login' || !host.wasRejected(stationId)) return false;
+    return (await keyring.readPending()) === null;
+}
+
 /** Connects once, lets `report` deal with whatever was found, and closes. It never retries. */
-export async function takeSnapshot(host: StationHost, report: () => Promise<unknown>): Promise<void> {
+export async function takeSnapshot(host: GlanceHost, report: () => Promise<unknown>): Promise<void> {
     await host.resumed;
     const connection = host.current.getState();
-    if (!connection || connection.isDemo) return;
+    if (!connection || connection.isDemo || (await risksLockout(host, connection))) return;
 
     const release = host.holdLink();
     await attemptEnded(connection).then(report).finally(release);

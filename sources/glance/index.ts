@@ -1,6 +1,6 @@
 import type { Alerts } from '@/alerts';
 import type { StationHost } from '@/station/host';
-import { takeSnapshot } from './backgroundSnapshot';
+import { takeSnapshot, type GlanceHost } from './backgroundSnapshot';
 import { createCallFollower, type CallFollower } from './callFollower';
 import { createMirror } from './mirror';
 import type { GlanceServices } from './services';
@@ -34,7 +34,7 @@ function scheduleSnapshots({ current, resumed }: StationHost, { backgroundTask }
     void resumed.then(apply);
 }
 
-export function startGlance(host: StationHost, services: GlanceServices, alerts: Alerts): Glance {
+export function startGlance(host: GlanceHost, services: GlanceServices, alerts: Alerts): Glance {
     const preferences = keepWatchPreferences(host.preferences);
     const refreshWidgets = keepWidgets(host, services.widgets);
     const follower = createCallFollower(host, services.callActivity);

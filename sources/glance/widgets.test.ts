@@ -115,3 +115,11 @@ describe.each(NETWORK_KINDS)('the background task on a %s station', (kind) => {
         expect(network.requests).toHaveLength(asked);
     });
 });
+
+test('background launches send a refused password once, and not until the operator is locked out', async () => {
+    const first = await openApp('flowstation');
+    first.kill();
+    first.standIn.gate.login = { ...first.standIn.gate.login, password: 'changed' };
+    for (let launches = 0; launches < 6; launches++) await wake(first);
+    expect(first.standIn.gate.failures).toBe(1);
+});

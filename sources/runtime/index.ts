@@ -56,6 +56,7 @@ export function createRuntime(services: Services): Runtime {
         holdLink: keepLink(switchboard.current, services.inForeground),
     };
     const alerts = startAlerts(host, services.alerts);
+    const wasRejected = (id: string): boolean => stations.getState().get(id)?.lastState === 'rejected';
 
     return {
         ...host,
@@ -64,7 +65,7 @@ export function createRuntime(services: Services): Runtime {
         switchboard,
         appearance: keepAppearance(preferences),
         alerts,
-        glance: startGlance(host, services.glance, alerts),
+        glance: startGlance({ ...host, wasRejected }, services.glance, alerts),
         storageProblem,
         dismissStorageProblem: () => storageProblem.setState(null, true),
     };

@@ -1,4 +1,5 @@
 import type { Connection } from '@/station/connection';
+import { onOnline } from '@/station/model/link';
 import type { Readable } from '@/storage/readable';
 
 /**
@@ -15,7 +16,12 @@ export function keepLink(current: Readable<Connection | null>, inForeground: Rea
     }
 
     // After the other subscribers, so that none of them misses the first snapshot.
-    current.subscribe(() => void Promise.resolve().then(apply));
+    const applySoon = (): void => void Promise.resolve().then(apply);
+    current.subscribe((connection) => {
+        applySoon();
+        // Others reconnect it too, as when a new login comes into force.
+        if (connection) onOnline(connection.driver.link, applySoon);
+    });
     inForeground.subscribe(apply);
 
     return () => {

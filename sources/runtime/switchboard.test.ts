@@ -37,6 +37,9 @@ describe.each(NETWORK_KINDS)('a saved %s station', (kind) => {
         await pass();
         expect(phaseOf(app)).toBe('online');
         release();
+        app.connection().driver.link.retryNow();
+        await pass();
+        expect([phaseOf(app), app.standIn.audience.size()]).toEqual(['offline', 0]);
 
         app.services.inForeground.setState(true);
         expect(phaseOf(app)).toBe('connecting');

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { json } from '../../dev/stations/standIn';
 import { pass, settled } from '../support/fakeClock';
+import { jumpClock } from '../support/openWatch';
 import { flawsIn } from './flaws';
 import { openVersion } from './otherVersions';
 import { failuresOf, takeStep, takeTour } from './tour';
@@ -59,6 +60,17 @@ describe('the Bost fork', () => {
         expect(live.positions.getState().get(2620003)).toEqual(position);
         expect(record.find(({ issi }) => issi === 2620003).lastPosition).toEqual(position);
         expect([...requests, ...sockets].filter(({ url }) => !/^(https|wss):/.test(url))).toEqual([]);
+    });
+
+    it('goes on following an emergency’s position after the phone’s clock is set back', async () => {
+        const { simulator, connection } = await openVersion('Bost');
+        simulator.emergencies.raise(2620003);
+        for (const jumpMs of [0, -3_600_000]) {
+            jumpClock(jumpMs);
+            simulator.traffic.transmit({ from: 2620003, position: { lat: 50.2, lon: 8.4 } });
+            await pass();
+        }
+        expect(connection().incidents.attention.getState()[0].lastPosition.at).toBe(Date.now());
     });
 
     it('loses a radio that moves to another station, but not one that moves to another of its cells', async () => {

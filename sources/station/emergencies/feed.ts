@@ -1,4 +1,5 @@
 import type { StationCore } from '@/station/core';
+import { supersedes } from '@/station/link/positions';
 import { EMERGENCY_PRIORITY, type Call } from '@/station/model/call';
 import type { Issi } from '@/station/model/identity';
 import type { Episode } from './episode';
@@ -62,7 +63,7 @@ export function feedLedger(core: StationCore, { change }: KeptLedger, clearing: 
 
     events.on('radio.position', ({ issi, position }) => {
         const isNewsFor = (incident: Incident): boolean =>
-            incident.issi === issi && needsAttention(incident) && position.at >= (incident.lastPosition?.at ?? 0);
+            incident.issi === issi && needsAttention(incident) && supersedes(position, incident.lastPosition);
         change((ledger) => amend(ledger, isNewsFor, { lastPosition: position }));
     });
 }
