@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, startTransition, useOptimistic } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { words } from '@/text';
@@ -17,6 +17,16 @@ interface FilterBoxProps {
 }
 
 export const FilterBox = memo(function FilterBox({ label, placeholder = label, value, onChange }: FilterBoxProps) {
+    const [shown, show] = useOptimistic(value);
+
+    // The key is painted at once, and the screen that filters by it follows without holding up the next.
+    function change(text: string): void {
+        startTransition(() => {
+            show(text);
+            onChange(text);
+        });
+    }
+
     return (
         <View style={styles.box}>
             <Glyph name="search-outline" size={18} ink="secondary" />
@@ -29,15 +39,15 @@ export const FilterBox = memo(function FilterBox({ label, placeholder = label, v
                 maxLength={MAX_QUERY_LENGTH}
                 label={label}
                 placeholder={placeholder}
-                value={value}
-                onChangeText={onChange}
+                value={shown}
+                onChangeText={change}
             />
-            {value !== '' && (
+            {shown !== '' && (
                 <GlyphButton
                     icon="close-circle"
                     label={words.common.clearSearch}
                     ink="secondary"
-                    onPress={() => onChange('')}
+                    onPress={() => change('')}
                 />
             )}
         </View>

@@ -1,5 +1,5 @@
 import { xor } from 'es-toolkit';
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { BlankSlate } from '@/components/BlankSlate';
 import { CapsuleButton } from '@/components/CapsuleButton';
 import { FilterBox } from '@/components/FilterBox';
@@ -26,7 +26,7 @@ export function RadiosScreen(): ReactNode {
     const [query, setQuery] = useState('');
     const [opened, setOpened] = useState<Issi | null>(null);
     const [chosen, setChosen] = useState<ReadonlySet<Issi> | null>(null);
-    const { issis, sort, setSort } = useRadioOrder(useDeferredValue(query));
+    const { issis, sort, setSort } = useRadioOrder(query);
     const isChoosing = chosen !== null;
 
     const onPress = useCallback(

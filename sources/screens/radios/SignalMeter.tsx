@@ -1,6 +1,8 @@
-import { memo } from 'react';
+import { range } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import Svg, { Path } from 'react-native-svg';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { useTone } from '@/components/dimming';
 import { useClock } from '@/hooks/useClock';
@@ -27,30 +29,21 @@ function useSignal<Value>(issi: Issi, select: (signal: Signal) => Value): Value 
     });
 }
 
-const Bars = memo(function Bars({ issi }: { issi: Issi }) {
+const barsPath = (count: number): string =>
+    range(count)
+        .map((bar) => `M${2.5 + bar * 7} 15.5v-${1 + bar * 4}`)
+        .join('');
+
+function LitBars({ issi }: { issi: Issi }): ReactNode {
+    const { tones } = useUnistyles().theme;
     const quality = useSignal(issi, signalQuality);
     const tone = useTone(quality ? QUALITY_TONES[quality] : 'neutral');
-    const lit = quality ? SIGNAL_QUALITIES.indexOf(quality) : -1;
-    return (
-        <View
-            role="img"
-            aria-label={quality ? words.radios.qualities[quality] : words.dashboard.notReported}
-            style={styles.bars}
-        >
-            {SIGNAL_QUALITIES.map((step, index) => (
-                <View key={step} style={styles.bar(index, index <= lit ? tone : null)} />
-            ))}
-        </View>
-    );
-});
+    return <Path d={barsPath(quality ? SIGNAL_QUALITIES.indexOf(quality) + 1 : 0)} stroke={tones[tone].solid} />;
+}
 
-const Reading = memo(function Reading({ issi }: { issi: Issi }) {
-    return (
-        <AppText variant="monoCaption" ink="secondary">
-            {useSignal(issi, ({ value, unit }) => formatReading(value, 0, unit)) ?? words.common.unknown}
-        </AppText>
-    );
-});
+function Reading({ issi }: { issi: Issi }): ReactNode {
+    return useSignal(issi, ({ value, unit }) => formatReading(value, 0, unit)) ?? words.common.unknown;
+}
 
 /** A station measures a radio only when it transmits, so a reading can be old on a live link. */
 const OLD_AFTER_MS = 60_000;
@@ -72,25 +65,24 @@ const ReadingAge = memo(function ReadingAge({ issi }: { issi: Issi }) {
 
 /** Each part follows its own value, so a new reading redraws as little as it can. */
 export const SignalMeter = memo(function SignalMeter({ issi }: { issi: Issi }) {
+    const { colors } = useUnistyles().theme;
     return (
         <View style={styles.meter}>
             <View style={styles.top}>
                 <ReadingAge issi={issi} />
-                <Bars issi={issi} />
+                <Svg aria-hidden width={26} height={18} strokeWidth={4.5} strokeLinecap="round">
+                    <Path d={barsPath(SIGNAL_QUALITIES.length)} stroke={colors.raised} />
+                    <LitBars issi={issi} />
+                </Svg>
             </View>
-            <Reading issi={issi} />
+            <AppText variant="monoCaption" ink="secondary">
+                <Reading issi={issi} />
+            </AppText>
         </View>
     );
 });
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
     meter: { minWidth: 60, alignItems: 'flex-end', gap: 4 },
     top: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
-    bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
-    bar: (index: number, tone: Tone | null) => ({
-        width: 5,
-        height: 6 + index * 4,
-        borderRadius: 1.5,
-        backgroundColor: tone ? theme.tones[tone].solid : theme.colors.raised,
-    }),
-}));
+});
