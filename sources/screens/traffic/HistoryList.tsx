@@ -14,6 +14,9 @@ interface HistoryListProps<Entry> {
     footer?: ReactElement;
 }
 
+/** A keystroke in a search can change every row that is drawn. */
+const DRAW_DISTANCE = 200;
+
 const idOf = ({ id }: Occurrence): string => id;
 
 /** New entries wait while the reader is further down, so that no row moves. */
@@ -26,5 +29,14 @@ export function HistoryList<Entry extends Occurrence>({
     const { isAway, watch } = useScrolledAway(filter);
     const topId = useHeldWhile(isAway, entries[0]?.id);
     const items = useMemo(() => entries.slice(Math.max(0, entries.map(idOf).indexOf(topId ?? ''))), [entries, topId]);
-    return <PageList {...list} {...watch} items={items} keyOf={idOf} ListFooterComponent={footer} />;
+    return (
+        <PageList
+            {...list}
+            {...watch}
+            items={items}
+            keyOf={idOf}
+            drawDistance={DRAW_DISTANCE}
+            ListFooterComponent={footer}
+        />
+    );
 }

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { createMemoryStore } from '@/storage/memoryStore';
 import { openRecords } from '@/storage/records';
+import { pass } from '../../../test/support/fakeClock';
 import { openArchive } from './archive';
 import { openChunkFiles } from './chunkFiles';
 import { createSearch, findAll } from './search';
@@ -115,7 +116,6 @@ test('keeps what a full disk refused, and saves it once there is room', async ()
     expect(await everything(archive)).toEqual(entries(0, 1500));
 
     device.isFull = false;
-    archive.append([{ at: 1500 }]);
-    await archive.saved();
-    expect(await everything(await device.open())).toEqual(entries(0, 1501));
+    await pass(60_000);
+    expect(await everything(await device.open())).toEqual(entries(0, 1500));
 });

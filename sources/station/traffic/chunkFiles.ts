@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import type { RecordFormat } from '@/storage/recordFormat';
 import type { Records } from '@/storage/records';
+import { createSaveRetry } from '@/storage/saveRetry';
 
 /** Numbered records that each stand alone. There is no index, so no two writes depend on each other. */
 export interface ChunkFiles<Entry> {
@@ -37,6 +38,9 @@ export function openChunkFiles<Entry>(
 
     const saved = async (): Promise<void> => (unsaved.size > 0 ? (saving ??= saveAll()) : undefined);
 
+    const save = (): void => void saved().catch(retry);
+    const retry = createSaveRetry(save, lifetime);
+
     lifetime.addEventListener('abort', () => {
         for (const [number, entries] of unsaved) records.write(String(number), format, entries).catch(noop);
     });
@@ -55,7 +59,7 @@ export function openChunkFiles<Entry>(
             // Moved to the end, where a save under way will come to it again.
             unsaved.delete(number);
             unsaved.set(number, entries);
-            saved().catch(noop);
+            save();
         },
         remove(number) {
             unsaved.delete(number);

@@ -18,7 +18,9 @@ interface LogLinesProps {
     lines: readonly LogLine[];
 }
 
-const ROWS_PER_BLOCK = 12;
+const ROWS_PER_BLOCK = 6;
+/** Rows off the screen change with each batch too, so few are drawn. */
+const DRAW_DISTANCE = 80;
 const LEVEL_INKS: Record<LogLevel, Ink> = { debug: 'secondary', info: 'info', warn: 'warning', error: 'danger' };
 
 const Lines = createContext<readonly LogLine[]>([]);
@@ -56,7 +58,16 @@ const renderBlock = (start: number): ReactNode => <Block start={start} />;
 const Blocks = memo(function Blocks({ count, watch }: { count: number; watch: ScrollWatch }) {
     const starts = useMemo(() => range(0, count * ROWS_PER_BLOCK, ROWS_PER_BLOCK), [count]);
     const footer = <View style={styles.roomForButton} />;
-    return <PageList items={starts} keyOf={String} renderRow={renderBlock} {...watch} ListFooterComponent={footer} />;
+    return (
+        <PageList
+            items={starts}
+            keyOf={String}
+            renderRow={renderBlock}
+            drawDistance={DRAW_DISTANCE}
+            {...watch}
+            ListFooterComponent={footer}
+        />
+    );
 });
 
 /**
