@@ -114,6 +114,26 @@ describe.each(NETWORK_KINDS)('configs kept for a %s station', (kind) => {
         expect(app.simulator.config.text).toBe(before);
         expect(history.entries.getState().map(({ label }) => label)).toEqual(['revert', 'apply']);
     });
+
+    it('hold no password from an address, and put it back only into the same address', async () => {
+        const { connection, simulator } = await openApp(kind);
+        const { apply, plan, send } = operate(connection());
+        const { profiles } = connection().configs;
+        const address = () => simulator.config.values().dapnet.api_url;
+        await apply({ 'dapnet.api_url': 'https://club:hunter2@pager.invalid/calls' });
+        await profiles.save('Club');
+        const { text } = await profiles.open(profiles.entries.getState()[0].id);
+        expect(text).not.toContain('hunter2');
+
+        await apply({ 'net_info.mcc': 262 });
+        await send({ reason: 'profile', text });
+        expect(address()).toBe('https://club:hunter2@pager.invalid/calls');
+
+        await apply({ 'dapnet.api_url': 'https://club:other@elsewhere.invalid/calls' });
+        expect((await plan({ reason: 'profile', text })).askedSecrets).toEqual([['dapnet', 'api_url']]);
+        await send({ reason: 'profile', text }, { 'dapnet.api_url': 'a/b' });
+        expect(address()).toBe('https://club:a%2Fb@pager.invalid/calls');
+    });
 });
 
 describe('configs on the phone', () => {

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import {
     ConfigError,
     type ConfigControl,
@@ -8,7 +9,7 @@ import {
 } from '@/station/model/config';
 import { createSerialQueue } from '@/storage/serialQueue';
 import { parseConfig, patchConfig, valuesOrNull } from './document';
-import { maskedSecretsOf } from './document/secrets';
+import { isSecret, maskedSecretsOf } from './document/secrets';
 import { nameOf, valueAt } from './document/values';
 import { VERSION_KEY } from './rules/catalogue';
 
@@ -41,7 +42,12 @@ export function guardConfig(routes: ConfigRoutes): ConfigControl {
 
     function strandedMasks(text: string, replacing: StationConfig): KeyPath[] {
         if (routes.misplacedMasks) return routes.misplacedMasks(text, replacing);
-        return maskedSecretsOf(parseConfig({ syntax, text })).filter((path) => !valueAt(replacing.values, path));
+        const values = parseConfig({ syntax, text });
+        return maskedSecretsOf(values).filter((path) => {
+            const own = valueAt(replacing.values, path);
+            // No station puts a secret back into an address.
+            return isSecret(path) ? !own : !isEqual(own, valueAt(values, path));
+        });
     }
 
     async function store(text: string, replacing: StationConfig): Promise<void> {

@@ -2,8 +2,8 @@ import { applyPatch, structuredPatch } from 'diff';
 import { difference, union } from 'es-toolkit';
 import type { ConfigEdit, ConfigValue, KeyPath, StationConfig } from '@/station/model/config';
 import { parseConfig, writeOnto } from '../document';
-import { commentsOf } from '../document/comments';
 import { MAX_DIFFERING_LINES } from '../document/lines';
+import { commentsOf } from '../document/toml/tokens';
 import { changesBetween, isTable, nameOf, valueAt, withEdits } from '../document/values';
 
 type Slot = ConfigValue | undefined;

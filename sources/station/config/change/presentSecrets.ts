@@ -1,7 +1,7 @@
 import type { StationConfig } from '@/station/model/config';
 import { parseConfig, writeOnto } from '../document';
 import { compareLines } from '../document/lines';
-import { maskedSecretsOf, withoutSecrets } from '../document/secrets';
+import { fitsMask, maskedSecretsOf, withoutSecrets } from '../document/secrets';
 import { valueAt, withEdits } from '../document/values';
 
 /** Gives each masked line the station's own spelling of it, which also brings back commented-out secrets. */
@@ -23,6 +23,6 @@ export function withPresentSecrets(text: string, present: StationConfig): string
     const values = parseConfig({ syntax, text });
     const edits = maskedSecretsOf(values)
         .map((path) => ({ path, value: valueAt(present.values, path) }))
-        .filter(({ value }) => value);
+        .filter(({ path, value }) => fitsMask(path, valueAt(values, path), value));
     return writeOnto(withPresentLines(text, present), withEdits(values, edits), { syntax, text });
 }

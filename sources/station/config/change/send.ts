@@ -3,8 +3,8 @@ import type { Keyring, StationCore } from '@/station/core';
 import { ConfigError, type ConfigControl, type ConfigTable, type StationConfig } from '@/station/model/config';
 import { hasFault, isRejection } from '@/station/model/stationError';
 import { parseConfig, patchConfig } from '../document';
-import { isMask, withoutSecrets } from '../document/secrets';
-import { nameOf } from '../document/values';
+import { isMask, withoutSecrets, withTypedSecret } from '../document/secrets';
+import { nameOf, valueAt } from '../document/values';
 import { remember } from '../history';
 import type { Shelf } from '../shelf';
 import { accessUnder } from './lockout';
@@ -14,10 +14,15 @@ import type { Plan } from './plan';
 export type TypedSecrets = Readonly<Partial<Record<string, string>>>;
 
 function withTypedSecrets({ text, present, askedSecrets }: Plan, typed: TypedSecrets): string {
-    const edits = askedSecrets.map((path) => ({ path, value: typed[nameOf(path)] }));
-    const keys = edits.filter(({ value }) => !value || isMask(value)).map(({ path }) => nameOf(path));
+    const config = { syntax: present.syntax, text };
+    const keys = askedSecrets.map(nameOf).filter((name) => !typed[name] || isMask(typed[name]));
     if (keys.length > 0) throw new ConfigError({ kind: 'strandedMasks', keys });
-    return patchConfig({ syntax: present.syntax, text }, edits);
+    const masks = parseConfig(config);
+    const edits = askedSecrets.map((path) => ({
+        path,
+        value: withTypedSecret(path, valueAt(masks, path), typed[nameOf(path)] ?? ''),
+    }));
+    return patchConfig(config, edits);
 }
 
 /** Saves the address and login that the next start will bring, and gives the way to take that back. */

@@ -1,5 +1,6 @@
-import type { ConfigDocument, ConfigTable, KeyPath } from '@/station/model/config';
-import { leavesOf } from './values';
+import type { ConfigDocument, ConfigTable, ConfigValue, KeyPath } from '@/station/model/config';
+import { STRING_LITERAL } from './toml/tokens';
+import { isList, leavesOf } from './values';
 
 const MASK = '••••••••';
 
@@ -7,15 +8,24 @@ const MASK = '••••••••';
 const SECRET_ENDING = '(?:password|passwd|passphrase|secret|token|psk|(?:auth|api|private)_?key)';
 const SECRET_KEY = new RegExp(`${SECRET_ENDING}["']?$`, 'i');
 
-/** Any of TOML's four kinds of string, closed or not. The third is also JSON's. */
-export const STRING_LITERAL =
-    /"""(?:\\[^]|[^\\])*?(?:"{3,5}|\\?$)|'''[^]*?(?:'{3,5}|$)|"[^"\\\n]*(?:\\.[^"\\\n]*)*"?|'[^'\n]*'?/.source;
-
 const VALUE = `${STRING_LITERAL}|[^\\s#,}[{<][^\\s,}]*`;
 const TOKEN = new RegExp(`#.*|(${STRING_LITERAL}|[\\w-]+)(?:([ \\t]*=[ \\t]*|\\s*:\\s*)(${VALUE}))?`, 'g');
 
-// A colon counts only before a quoted value, because comments also use it in plain prose.
-const COMMENTED_SECRET = new RegExp(`(${SECRET_ENDING}["']?\\s*(?:=\\s*|:\\s*(?=["'])))(${VALUE})`, 'gi');
+// A colon, or a name such as `password_old`, counts only before a quoted value, because comments also hold prose.
+const COMMENTED_SECRET = new RegExp(
+    `(${SECRET_ENDING}(?:["']?\\s*=\\s*|[\\w-]{0,20}["']?\\s*[=:]\\s*(?=["'])))(${VALUE})`,
+    'gi',
+);
+
+/** A secret inside an address, which no station masks. The groups are what leads up to it, and the secret. */
+const IN_ADDRESS = [
+    // Up to the last `@`, since people leave one in a password unescaped. Digits and a slash are a port.
+    /((?::\\?\/\\?\/|\bsips?:)[^\s"/:]{0,99}:)(?!\d+[/?]|<)((?:\\.|[^\s"\\]){1,999})(?=@)/g,
+    /(https?:\/\/)([^\s"/:<?#]{1,999})(?=@[^\s"/@]*(?![^\s"/]))/gi,
+    new RegExp(`([?&](?:[\\w-]{0,20}${SECRET_ENDING}|key|pass|pwd?|auth|sig)=)([^\\s"'&#<\\\\]+)`, 'gi'),
+    // A Telegram bot's token, which its API takes as part of the path.
+    /(\d{5}:)([\w-]{30,}|•+)/g,
+];
 
 export function isSecret(path: KeyPath): boolean {
     return SECRET_KEY.test(String(path.at(-1)));
@@ -25,8 +35,44 @@ export function isMask(value: unknown): boolean {
     return typeof value === 'string' && /[•…]/.test(value);
 }
 
+function replaceInAddresses(text: string, replace: (secret: string) => string): string {
+    return IN_ADDRESS.reduce(
+        (soFar, pattern) => soFar.replace(pattern, (_, lead: string, secret: string) => lead + replace(secret)),
+        text,
+    );
+}
+
+function secretsFoundBy(find: typeof replaceInAddresses, text: string): string[] {
+    const secrets: string[] = [];
+    find(text, (secret) => {
+        secrets.push(secret);
+        return secret;
+    });
+    return secrets;
+}
+
+function holdsMaskedAddress(value: unknown): boolean {
+    return [value].flat().some((item) => isMask(item) && secretsFoundBy(replaceInAddresses, String(item)).some(isMask));
+}
+
+/** Whether the station's value is the one that a mask stands for. A password must never follow an address elsewhere. */
+export function fitsMask(path: KeyPath, masked: unknown, own: unknown): boolean {
+    const hidden = (value: unknown): string => replaceInAddresses([value].flat().join(' '), () => MASK);
+    return isSecret(path) ? Boolean(own) : hidden(own) === hidden(masked);
+}
+
+/** The value for a mask, given what the operator typed. For an address, that is its secret or the whole of it. */
+export function withTypedSecret(path: KeyPath, masked: ConfigValue | undefined, typed: string): ConfigValue {
+    if (isSecret(path)) return typed;
+    if (isList(masked))
+        return masked.map((item) => (holdsMaskedAddress(item) ? withTypedSecret(path, item, typed) : item));
+    return typed.includes('://') ? typed.trim() : String(masked).replace(MASK, () => encodeURIComponent(typed));
+}
+
 export function maskedSecretsOf(values: ConfigTable | null): KeyPath[] {
-    return leavesOf(values).flatMap(({ path, value }) => (isSecret(path) && isMask(value) ? [path] : []));
+    return leavesOf(values).flatMap(({ path, value }) =>
+        (isSecret(path) ? isMask(value) : holdsMaskedAddress(value)) ? [path] : [],
+    );
 }
 
 /** Goes by the words alone, so that it also finds secrets in comments and in text that does not parse. */
@@ -39,24 +85,24 @@ function replaceSecretLiterals(text: string, replace: (literal: string) => strin
     });
 }
 
-/** Masks every secret in full. Line numbers stay as they were. */
-export function withoutSecrets({ syntax, text }: ConfigDocument): ConfigDocument {
-    const masked = replaceSecretLiterals(text, (literal) => {
+/** Masks the value of each secret key. Line numbers stay as they were. */
+export function withSecretKeysMasked(text: string): string {
+    return replaceSecretLiterals(text, (literal) => {
         const lineEnds = literal.match(/\r?\n/g)?.join('');
         return lineEnds ? `"""${MASK}${lineEnds}"""` : `"${MASK}"`;
     });
-    return { syntax, text: masked };
+}
+
+/** Masks every secret in full, also those inside an address. */
+export function withoutSecrets({ syntax, text }: ConfigDocument): ConfigDocument {
+    return { syntax, text: replaceInAddresses(withSecretKeysMasked(text), () => MASK) };
 }
 
 /** How much of its secrets a text gives away. `ends` is a mask that shows the first and last characters. */
 export type Exposure = 'none' | 'hidden' | 'ends' | 'clear';
 
 export function exposureOf(text: string): Exposure {
-    const secrets: string[] = [];
-    replaceSecretLiterals(text, (literal) => {
-        secrets.push(literal);
-        return literal;
-    });
+    const secrets = [replaceSecretLiterals, replaceInAddresses].flatMap((find) => secretsFoundBy(find, text));
     if (secrets.length === 0) return 'none';
     if (!secrets.every(isMask)) return 'clear';
     return secrets.some((secret) => secret.includes('…')) ? 'ends' : 'hidden';

@@ -1,4 +1,4 @@
-import { isEqual, isPlainObject, omit, union } from 'es-toolkit';
+import { isEqual, isPlainObject, omit, range, union } from 'es-toolkit';
 import type { ConfigEdit, ConfigTable, ConfigValue, KeyPath } from '@/station/model/config';
 
 type Slot = ConfigValue | undefined;
@@ -37,6 +37,16 @@ export function tableAt(values: Slot, path: KeyPath): ConfigTable {
 /** For example `cell_info.neighbor_cells_ca[0].mcc`. */
 export function nameOf(path: KeyPath): string {
     return path.map((step, at) => (typeof step === 'number' ? `[${step}]` : at ? `.${step}` : step)).join('');
+}
+
+/** Unlike its name, this tells a path from every other, also where a key holds a dot. */
+export function idOf(path: KeyPath): string {
+    return JSON.stringify(path);
+}
+
+/** From the top level down to the path itself. */
+export function outerPathsOf(path: KeyPath): KeyPath[] {
+    return range(path.length + 1).map((length) => path.slice(0, length));
 }
 
 export function isWithin(path: KeyPath, outer: KeyPath): boolean {

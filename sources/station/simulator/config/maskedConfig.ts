@@ -1,5 +1,5 @@
 import { patchConfig, valuesOrNull } from '@/station/config/document';
-import { maskedSecretsOf, withoutSecrets } from '@/station/config/document/secrets';
+import { maskedSecretsOf, withSecretKeysMasked } from '@/station/config/document/secrets';
 import { nameOf, valueAt } from '@/station/config/document/values';
 import { StationError } from '@/station/model/stationError';
 import type { SimulatedConfig } from '.';
@@ -15,7 +15,6 @@ export interface MaskedConfig {
 
 export function maskByPath(config: SimulatedConfig): MaskedConfig {
     const { syntax, profiles } = config;
-    const masked = (text: string): string => withoutSecrets({ syntax, text }).text;
 
     function profileNamed(name: string): string {
         const text = profiles.get(name);
@@ -24,7 +23,7 @@ export function maskByPath(config: SimulatedConfig): MaskedConfig {
     }
 
     return {
-        read: () => masked(config.text),
+        read: () => withSecretKeysMasked(config.text),
         save(text) {
             const secrets = maskedSecretsOf(valuesOrNull({ syntax, text })).map((path) => {
                 const value = valueAt(config.values(), path);
@@ -34,7 +33,7 @@ export function maskByPath(config: SimulatedConfig): MaskedConfig {
             config.save(patchConfig({ syntax, text }, secrets));
         },
         listProfiles: () => [...profiles.keys()].sort(),
-        readProfile: (name) => masked(profileNamed(name)),
+        readProfile: (name) => withSecretKeysMasked(profileNamed(name)),
         activateProfile: (name) => config.save(profileNamed(name)),
     };
 }
