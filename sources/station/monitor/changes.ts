@@ -2,7 +2,7 @@ import type { Instant } from '@/station/model/identity';
 import { HEALTH_AREAS, type StationStatus } from '@/station/model/status';
 import type { LastLook, TimelineEntry } from './timelineRecords';
 
-export interface Observation {
+interface Observation {
     at: Instant;
     status: StationStatus;
     /** The first of a connection. */

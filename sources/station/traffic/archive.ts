@@ -6,19 +6,19 @@ import { createSerialQueue } from '@/storage/serialQueue';
 import type { ChunkFiles } from './chunkFiles';
 
 /** The part of an archive that is in memory. */
-export interface Shelf<Entry> {
+export interface Loaded<Entry> {
     /** Latest arrivals first, throughout. A chunk keeps its identity until it changes. */
     chunks: readonly (readonly Entry[])[];
     isWhole: boolean;
 }
 
 /** A long list on the device, of which only the latest part is in memory unless someone holds more. */
-export interface Archive<Entry> extends Readable<Shelf<Entry>>, Pick<ChunkFiles<Entry>, 'saved' | 'clear'> {
+export interface Archive<Entry> extends Readable<Loaded<Entry>>, Pick<ChunkFiles<Entry>, 'saved' | 'clear'> {
     /** Settles once the latest part is in memory. Change nothing before then. */
     opened: Promise<void>;
     /** Ahead of the store, which follows on the next beat. */
-    current(): Shelf<Entry>;
-    loadUntil(isEnough: (shelf: Shelf<Entry>) => boolean): Promise<void>;
+    current(): Loaded<Entry>;
+    loadUntil(isEnough: (loaded: Loaded<Entry>) => boolean): Promise<void>;
     /** Keeps what is loaded in memory until the returned function is called. */
     hold(): () => void;
     append(oldestFirst: readonly Entry[]): void;
@@ -33,7 +33,7 @@ const CHUNK_SIZE = 200;
 export const RECENT_CHUNKS = 4;
 
 export function openArchive<Entry>(files: ChunkFiles<Entry>, capacity: number, batch: Batcher): Archive<Entry> {
-    const { setState, ...readable } = createStore<Shelf<Entry>>(() => ({ chunks: [], isWhole: false }));
+    const { setState, ...readable } = createStore<Loaded<Entry>>(() => ({ chunks: [], isWhole: false }));
     const inTurn = createSerialQueue();
     const maxChunks = Math.ceil(capacity / CHUNK_SIZE) + 1;
     /** Every chunk, highest first. Those that were prepended are negative. */
@@ -42,7 +42,7 @@ export function openArchive<Entry>(files: ChunkFiles<Entry>, capacity: number, b
     let chunks: (readonly Entry[])[] = [];
     let holds = 0;
 
-    const current = (): Shelf<Entry> => ({ chunks, isWhole: chunks.length === numbers.length });
+    const current = (): Loaded<Entry> => ({ chunks, isWhole: chunks.length === numbers.length });
     const publish = (): void => setState(current());
 
     function settle(next: typeof chunks): void {
@@ -59,7 +59,7 @@ export function openArchive<Entry>(files: ChunkFiles<Entry>, capacity: number, b
         batch(publish);
     }
 
-    async function loadUntil(isEnough: (shelf: Shelf<Entry>) => boolean): Promise<void> {
+    async function loadUntil(isEnough: (loaded: Loaded<Entry>) => boolean): Promise<void> {
         while (!current().isWhole && !isEnough(current())) await inTurn(loadNext);
         publish();
     }
@@ -84,7 +84,7 @@ export function openArchive<Entry>(files: ChunkFiles<Entry>, capacity: number, b
     const opened = files.numbers().then((found) => {
         numbers = found;
         highest = found[0] ?? 0;
-        return loadUntil((shelf) => shelf.chunks.length >= RECENT_CHUNKS);
+        return loadUntil((loaded) => loaded.chunks.length >= RECENT_CHUNKS);
     });
 
     return {

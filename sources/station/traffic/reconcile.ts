@@ -20,11 +20,16 @@ export function mayBeSame(one: Occurrence, other: Occurrence): boolean {
 
 type Pairing = (own: Occurrence, logged: Occurrence) => boolean;
 
+/** One that was logged on a later day is a daily message come round again. */
+const isAwaiting: Pairing = (own, logged) => !own.isFromLog && logged.stationTime - own.stationTime < DAY_MS / 2;
+
 /** Surest first, so that a late entry cannot take the place of a punctual one. */
 const PAIRINGS: Pairing[] = [
     (own, logged) => own.isFromLog && own.stationTime === logged.stationTime,
-    (own, logged) => !own.isFromLog && timeApart(own, logged) <= ROUNDING_MS,
-    (own, logged) => !own.isFromLog && timeApart(own, logged) <= LATENESS_MS,
+    (own, logged) => isAwaiting(own, logged) && timeApart(own, logged) <= ROUNDING_MS,
+    (own, logged) => isAwaiting(own, logged) && timeApart(own, logged) <= LATENESS_MS,
+    // For one that came just after the station's clock was changed, before the app could tell.
+    (own, logged) => !own.isFromLog && Math.abs(own.at - logged.at) <= LATENESS_MS,
 ];
 
 interface Reconciled<Kept, Logged> {

@@ -1,5 +1,5 @@
 import type { Occurrence } from '@/station/model/traffic';
-import type { Archive, Shelf } from './archive';
+import type { Archive, Loaded } from './archive';
 
 export interface Found<Entry> {
     /** Newest first. */
@@ -24,7 +24,7 @@ export function createSearch<Entry extends Occurrence>(
     const byChunk = new WeakMap<readonly Entry[], Entry[]>();
     let last: Found<Entry> = { entries: [], extent: 'searching' };
 
-    function matchesOn({ chunks }: Shelf<Entry>, wanted: number): Entry[] {
+    function matchesIn({ chunks }: Loaded<Entry>, wanted: number): Entry[] {
         const found: Entry[] = [];
         for (const chunk of chunks) {
             if (found.length > wanted) break;
@@ -37,9 +37,11 @@ export function createSearch<Entry extends Occurrence>(
 
     return {
         find(wanted) {
-            const shelves = archives.map((archive) => archive.getState());
-            const found = shelves.flatMap((shelf) => matchesOn(shelf, wanted));
-            const isSearching = shelves.some((shelf) => !shelf.isWhole && matchesOn(shelf, wanted).length <= wanted);
+            const inMemory = archives.map((archive) => archive.getState());
+            const found = inMemory.flatMap((loaded) => matchesIn(loaded, wanted));
+            const isSearching = inMemory.some(
+                (loaded) => !loaded.isWhole && matchesIn(loaded, wanted).length <= wanted,
+            );
             const extent = isSearching ? 'searching' : found.length > wanted ? 'more' : 'all';
             const entries = found.sort((a, b) => b.at - a.at).slice(0, wanted);
             const isSame =
@@ -48,8 +50,8 @@ export function createSearch<Entry extends Occurrence>(
             return last;
         },
         async load(wanted, signal) {
-            const isEnough = (shelf: Shelf<Entry>): boolean =>
-                signal.aborted || matchesOn(shelf, wanted).length > wanted;
+            const isEnough = (loaded: Loaded<Entry>): boolean =>
+                signal.aborted || matchesIn(loaded, wanted).length > wanted;
             await Promise.all(archives.map((archive) => archive.loadUntil(isEnough)));
         },
         subscribe(listener) {

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createMemoryStore } from '@/storage/memoryStore';
 import { pass, settled } from '../../../test/support/fakeClock';
 import { launch, openApp } from '../../../test/support/openApp';
@@ -240,5 +240,36 @@ describe('FlowStation’s zoneless times', () => {
         app.simulator.log('info', 'MM', 'anything');
         await pass(300);
         expect(await timesIn(app)).toEqual([times, times, times]);
+    });
+
+    test.each([
+        ['forward', 60, 120],
+        ['back', 120, 60],
+    ])('are right from before the clocks went %s', async (_, before, after) => {
+        const changeAt = Date.now() + 2 * HOUR_MS;
+        const offsetAt = (at) => (at < changeAt ? before : after);
+        const phoneZone = vi.spyOn(Date.prototype, 'getTimezoneOffset').mockImplementation(function () {
+            return -offsetAt(this.getTime());
+        });
+        onTestFinished(() => phoneZone.mockRestore());
+
+        const times = [];
+        const app = await openAfter('flowstation', { utcOffsetMinutes: after }, (station) => {
+            station.journal.localTime = (at) => new Date(at + offsetAt(at) * 60_000).toISOString().replace('T', ' ');
+            writeNowAndThen(times)(station);
+        });
+        expect((await timesIn(app)).slice(0, 2)).toEqual([times, times]);
+    });
+
+    test('do not pass a daily message off as yesterday’s, once that has left the station’s log', async () => {
+        const app = await openApp('flowstation');
+        say(app, 'Radio check');
+        await pass();
+        await whileAway(app, () => {
+            skip(24 * HOUR_MS);
+            range(500).forEach(() => app.simulator.traffic.transmit({ from: 2620003, content: 'position' }));
+            say(app, 'Radio check');
+        });
+        expect(await textsOf(app)).toEqual(['Radio check', 'Radio check']);
     });
 });

@@ -29,7 +29,7 @@ const ROUNDING_MS = 2000;
 const LEAD_FORMAT = { version: 1, schema: z.number().nullable() };
 
 const withinDay = (ms: number): number => ((ms % DAY_MS) + DAY_MS) % DAY_MS;
-const phoneZone = (): number => -new Date().getTimezoneOffset() * MINUTE_MS;
+const phoneZone = (at: Instant = Date.now()): number => -new Date(at).getTimezoneOffset() * MINUTE_MS;
 
 /** Reads a stamp as if it were UTC, so that it never shifts. Gives NaN for anything else. */
 export function wallTimeOf(stamp: string): number {
@@ -92,6 +92,14 @@ export function createStationClock({ frames, records }: Wire<typeof flowFrames>)
     let guess: number | undefined;
     const lead = (): number => measured ?? zone ?? remembered.getState() ?? guess ?? phoneZone();
 
+    /** Converts with the lead of that time. A station in the phone's zone is taken to share its daylight saving. */
+    function convert(near: Instant, instantFor: (lead: number) => Instant): Instant {
+        const drift = lead() - phoneZone();
+        if (Math.abs(drift) > DRIFT_MS) return instantFor(lead());
+        const roughly = instantFor(drift + phoneZone(near));
+        return instantFor(drift + phoneZone(roughly));
+    }
+
     frames.on('snapshot', (snapshot) => {
         measured = leadFromAges(snapshot) ?? measured;
         zone = zoneFromRegistrations(snapshot) ?? zone;
@@ -111,13 +119,16 @@ export function createStationClock({ frames, records }: Wire<typeof flowFrames>)
     return {
         fromStamp(stamp) {
             const wallTime = wallTimeOf(stamp);
-            return Number.isNaN(wallTime) ? null : Math.min(wallTime - lead(), Date.now());
+            if (Number.isNaN(wallTime)) return null;
+            const at = convert(Date.now(), (lead) => wallTime - lead);
+            return Math.min(at, Date.now());
         },
         dateEntries(oldestFirst) {
             let at = Date.now();
             const newestFirst = [...oldestFirst].reverse().map((entry) => {
-                const before = withinDay(at + lead() + DRIFT_MS - timeOfDay(entry.ts)) - DRIFT_MS;
-                if (before > 0) at -= before;
+                const shown = timeOfDay(entry.ts);
+                const latest = convert(at, (lead) => at + DRIFT_MS - withinDay(at + DRIFT_MS + lead - shown));
+                if (latest < at) at = latest;
                 return { ...entry, at };
             });
             return newestFirst.reverse();

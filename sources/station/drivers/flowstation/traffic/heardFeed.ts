@@ -16,12 +16,15 @@ function isFloorGrant(heard: Heard, start: Heard | undefined): boolean {
     return heard.at - start.at <= FLOOR_WITHIN_MS[heard.activity];
 }
 
+/** The list names no calls, and those on different timeslots interleave. So a call is known by its parties. */
 function withoutFloorGrants(oldestFirst: Heard[]): Heard[] {
-    let start: Heard | undefined;
+    const starts = new Map<string, Heard | undefined>();
     return oldestFirst.filter((heard) => {
         if (heard.activity === 'sds') return true;
-        start = isFloorGrant(heard, start) ? undefined : heard;
-        return start !== undefined;
+        const parties = String(heard.toGroup ? heard.to : [heard.issi, heard.to].sort());
+        const isGrant = isFloorGrant(heard, starts.get(parties));
+        starts.set(parties, isGrant ? undefined : heard);
+        return !isGrant;
     });
 }
 
@@ -81,13 +84,11 @@ export function translateHeardFrames(
 
     return ({ last_heard }) =>
         withoutFloorGrants(
-            clock
-                .dateEntries([...last_heard].reverse())
-                .map(({ ts, at, ...entry }) => ({
-                    ...toHeard(entry),
-                    at,
-                    stationTime: timeOfDay(ts),
-                    isFromLog: true,
-                })),
+            clock.dateEntries([...last_heard].reverse()).map(({ ts, at, ...entry }) => ({
+                ...toHeard(entry),
+                at,
+                stationTime: timeOfDay(ts),
+                isFromLog: true,
+            })),
         );
 }

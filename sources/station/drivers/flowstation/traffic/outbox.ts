@@ -5,7 +5,7 @@ import type { FlowWire } from '../frames';
 import { findDropped, readDrop, type Drop } from './drops';
 
 /** What the station's log leaves out about outgoing messages: their full text, and what became of them. */
-export interface Outbox {
+interface Outbox {
     noteTyped(to: Issi, text: string): void;
     /** Gives the echo of a message from this app the text that was typed. */
     asTyped(message: Message): Message;

@@ -3,15 +3,19 @@ import type { FlowFrame } from '../frames';
 
 type SdsEntry = FlowFrame<'sds_log'>;
 
-const POSITION_PROTOCOL = 10;
+/** Simple location, LIP and location with SDS-TL. The station logs the NMEA sentence of the first as if it were a text. */
+const POSITION_PROTOCOLS = [3, 10, 131];
 const STATUS_PROTOCOL = 218;
-/** Texts sent with these are acknowledged under the same protocol, by an entry with no text. */
-const ACKNOWLEDGED_PROTOCOLS = [130, 137, 138];
+/**
+ * Texts sent with these are acknowledged under the same protocol, by an entry with no text. So are flash texts (137),
+ * but the station logs no text for those either.
+ */
+const ACKNOWLEDGED_PROTOCOLS = [130, 138];
 /** Only the Bost fork decodes positions. */
 const POSITION_TEXT = /^LIP position: (-?\d{1,2}\.\d+), (-?\d{1,3}\.\d+)$/;
 
 function contentOf({ protocol_id, direction, text }: SdsEntry): Message['content'] {
-    if (protocol_id === POSITION_PROTOCOL) return 'position';
+    if (POSITION_PROTOCOLS.includes(protocol_id)) return 'position';
     if (text !== '') return 'text';
     if (protocol_id === STATUS_PROTOCOL) return 'status';
     if (!ACKNOWLEDGED_PROTOCOLS.includes(protocol_id)) return 'data';
