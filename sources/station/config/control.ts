@@ -14,7 +14,7 @@ import { nameOf, valueAt } from './document/values';
 import { VERSION_KEY } from './rules/catalogue';
 
 /** A station's bare config routes. */
-export interface ConfigRoutes extends Pick<ConfigControl, 'listProfiles'> {
+interface ConfigRoutes extends Pick<ConfigControl, 'listProfiles'> {
     syntax: ConfigSyntax;
     fetch(): Promise<string>;
     schemaVersion(values: StationConfig['values']): string | Promise<string>;

@@ -3,9 +3,9 @@ import type { ConfigDocument, StationConfig } from '@/station/model/config';
 import type { Plan } from './change/plan';
 import { sendPlan, type TypedSecrets } from './change/send';
 import { hasEdits, type Draft } from './form/draft';
-import { remember, type CopyReason } from './history';
-import { keepProfiles, type Profiles } from './profiles';
-import { openShelf, type Shelf } from './shelf';
+import { remember, type CopyReason } from './kept/history';
+import { keepProfiles, type Profiles } from './kept/profiles';
+import { openShelf, type Shelf } from './kept/shelf';
 
 /** The configs that the phone keeps for one station, and the one way to put a whole config on it. */
 export interface ConfigLibrary {

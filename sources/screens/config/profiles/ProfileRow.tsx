@@ -5,7 +5,7 @@ import { useDialogs } from '@/dialogs';
 import { useAction } from '@/hooks/useAction';
 import { useConnection } from '@/hooks/useConnection';
 import { useStationCommand } from '@/hooks/useStationCommand';
-import type { ShelfEntry } from '@/station/config/shelf';
+import type { ShelfEntry } from '@/station/config/kept/shelf';
 import { words } from '@/text';
 import { formatMoment } from '@/text/format';
 import { useReview } from '../review/useReview';

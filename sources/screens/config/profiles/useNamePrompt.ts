@@ -1,6 +1,6 @@
 import { useDialogs } from '@/dialogs';
 import { describeError } from '@/hooks/describeError';
-import { MAX_PROFILE_NAME_LENGTH } from '@/station/config/profiles';
+import { MAX_PROFILE_NAME_LENGTH } from '@/station/config/kept/profiles';
 import { words } from '@/text';
 
 interface NameRequest {

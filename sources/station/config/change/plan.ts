@@ -3,7 +3,7 @@ import type { ConfigControl, KeyPath, StationConfig, StationProfile } from '@/st
 import { parseConfig } from '../document';
 import { maskedSecretsOf } from '../document/secrets';
 import { changesBetween, nameOf, type ValueChange } from '../document/values';
-import type { CopyReason } from '../history';
+import type { CopyReason } from '../kept/history';
 import { requireFit } from '../rules/fit';
 import { newProblemsOf, type Problem } from '../rules/problems';
 import { cutOffsOf, type CutOff } from './lockout';

@@ -5,8 +5,8 @@ import { hasFault, isRejection } from '@/station/model/stationError';
 import { parseConfig, patchConfig } from '../document';
 import { isMask, withoutSecrets, withTypedSecret } from '../document/secrets';
 import { nameOf, valueAt } from '../document/values';
-import { remember } from '../history';
-import type { Shelf } from '../shelf';
+import { remember } from '../kept/history';
+import type { Shelf } from '../kept/shelf';
 import { accessUnder } from './lockout';
 import type { Plan } from './plan';
 

@@ -7,6 +7,7 @@ import {
     type ConfigSyntax,
     type ConfigTable,
 } from '@/station/model/config';
+import { parseJsonConfig, rewriteJson } from './json';
 import { syntaxErrorOf } from './syntaxError';
 import { parseToml, rewriteToml } from './toml';
 import { changesBetween, isTable, withEdits } from './values';
@@ -18,11 +19,7 @@ interface Syntax {
 
 const SYNTAXES: Record<ConfigSyntax, Syntax> = {
     toml: { parse: parseToml, rewrite: rewriteToml },
-    json: {
-        parse: (text) => JSON.parse(text),
-        rewrite: (text, values) =>
-            JSON.stringify(values, null, /^[ \t]+/m.exec(text)?.[0]) + text.slice(text.trimEnd().length),
-    },
+    json: { parse: parseJsonConfig, rewrite: rewriteJson },
 };
 
 function requireWithinLimit(text: string): void {

@@ -11,7 +11,9 @@ export function syntaxErrorOf(error: unknown, text: string): ConfigError {
     return new ConfigError({
         kind: 'syntax',
         reason:
-            /^(?:[a-z -]|(["'])[=,:.[\]{}]{1,2}\1)*/i.exec(explanation.split(' in JSON')[0] ?? '')?.[0].trim() ?? '',
+            /^(?:[a-z -]|(["'])[=,:.[\]{}]{1,2}\1)*/i
+                .exec(explanation.split(/ but | at position /)[0] ?? '')?.[0]
+                .trim() ?? '',
         line: line ?? (position ? text.slice(0, Number(position)).split('\n').length : null),
     });
 }

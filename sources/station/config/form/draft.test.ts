@@ -59,6 +59,7 @@ describe('a field', () => {
         type('extra.level', '4');
         expect(draft.toText()).toBe(`${STAND_IN_TOML}[extra]\nlevel = 4\n`);
         expect(fieldSpecFor(['extra', 'names'], ['Hill, north'])).toBeNull();
+        expect(fieldSpecFor(['telegram_alerts', 'chat_ids'], [7, -1001234567890123456n])).toBeNull();
         expect(fieldSpecFor(['extra', 'note'], 'two\nlines')).toBeNull();
     });
 });

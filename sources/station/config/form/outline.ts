@@ -10,6 +10,7 @@ const INFERRED_TYPES = ['string', 'boolean', 'float', 'integer[]', 'string[]'] a
 /** Whether a one-line field can show the value and give it back unharmed. */
 function survivesTyping(value: ConfigValue, spec: KeySpec): boolean {
     if (objectionTo(value, spec)?.kind === 'type') return false;
+    if ([value].flat().some((item) => typeof item === 'bigint')) return false;
     if (spec.type === 'string[]')
         return isEqual(readTyped(typedFormOf(value), { ...spec, enum: undefined }), { value });
     return !typedFormOf(value).includes('\n');

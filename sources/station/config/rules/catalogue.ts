@@ -36,7 +36,7 @@ export interface KeySpec {
     out_of_range?: 'rejected' | 'rejected_when_enabled' | 'clamped' | 'unchecked';
 }
 
-export interface TableSpec {
+interface TableSpec {
     /** Dotted, and empty for the top level. */
     section: string;
     required: boolean;

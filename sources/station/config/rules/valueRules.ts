@@ -24,7 +24,7 @@ type PlainObjection =
 
 export const rangesSchema = z.array(z.tuple([z.int().min(0), z.int().min(0)]));
 
-const integer = z.union([z.int(), z.bigint()]);
+const integer = z.union([z.int(), z.int64()]);
 const pagerCode = z.string().regex(/^\s*(\d+|0x[\da-f]+)\s*$/i);
 const TYPES: Record<KeyType, z.ZodType> = {
     string: z.string(),
@@ -56,5 +56,6 @@ export function objectionTo(value: ConfigValue, spec: KeySpec): Objection | null
     if (spec.enum && items.some((item) => choiceMeantBy(item, spec) === undefined)) {
         return { kind: 'choice', choices: spec.enum };
     }
-    return items.every((item) => typeof item !== 'number' || isInRange(item, spec)) ? null : { kind: 'range', spec };
+    const numbers = items.filter((item) => typeof item === 'number' || typeof item === 'bigint');
+    return numbers.every((number) => isInRange(Number(number), spec)) ? null : { kind: 'range', spec };
 }

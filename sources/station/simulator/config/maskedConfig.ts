@@ -5,7 +5,7 @@ import { StationError } from '@/station/model/stationError';
 import type { SimulatedConfig } from '.';
 
 /** The config as the token API offers it: secrets go out masked, and a mask stands for the secret at its own path. */
-export interface MaskedConfig {
+interface MaskedConfig {
     read(): string;
     save(text: string): void;
     listProfiles(): string[];

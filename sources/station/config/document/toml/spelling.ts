@@ -6,7 +6,7 @@ import { isList, isTable, isTableList } from '../values';
 
 const valueIn = (statement: string): string => statement.slice(statement.indexOf('=') + 1).trim();
 
-export function dottedKeyOf(path: KeyPath): string {
+function dottedKeyOf(path: KeyPath): string {
     return path
         .filter(isString)
         .map((key) => (/^[\w-]+$/.test(key) ? key : literalOf(key)))

@@ -2,7 +2,7 @@ import { isMask } from '@/station/config/document/secrets';
 
 // FlowStation hides and restores secrets line by line, without parsing the file. These are its rules.
 
-export interface SecretLine {
+interface SecretLine {
     /** The last line above that looks like a table header. One followed by a comment does not. */
     header: string;
     key: string;

@@ -1,5 +1,5 @@
 import type { ConfigDocument } from '@/station/model/config';
-import { withoutSecrets } from './document/secrets';
+import { withoutSecrets } from '../document/secrets';
 import type { Shelf } from './shelf';
 
 export const HISTORY_LENGTH = 20;

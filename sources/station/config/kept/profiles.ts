@@ -1,5 +1,5 @@
 import { ConfigError, type ConfigDocument } from '@/station/model/config';
-import { parseConfig } from './document';
+import { parseConfig } from '../document';
 import type { Shelf, ShelfEntry } from './shelf';
 
 export const MAX_PROFILE_NAME_LENGTH = 40;

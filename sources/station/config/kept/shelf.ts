@@ -5,7 +5,7 @@ import { keepValue } from '@/storage/keptValue';
 import type { Readable } from '@/storage/readable';
 import type { Records } from '@/storage/records';
 import { StorageError } from '@/storage/storageError';
-import { withoutSecrets } from './document/secrets';
+import { withoutSecrets } from '../document/secrets';
 
 const entrySchema = z.object({ id: z.string(), label: z.string(), savedAt: z.number() });
 export type ShelfEntry = z.infer<typeof entrySchema>;
