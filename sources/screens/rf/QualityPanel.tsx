@@ -34,14 +34,18 @@ interface HeadlineProps {
     meaning: string;
 }
 
-function Figure({ figure, variant }: { figure: keyof typeof FORMATS; variant: TextVariant }): ReactNode {
-    const text = useMeters(({ quality }) => {
+/** A bare string, so that a new value restyles nothing. */
+function Reading({ figure }: { figure: keyof typeof FORMATS }): ReactNode {
+    return useMeters(({ quality }) => {
         const value = quality?.[figure] ?? null;
         return value === null ? words.common.unknown : FORMATS[figure](value);
     });
+}
+
+function Figure({ figure, variant }: { figure: keyof typeof FORMATS; variant: TextVariant }): ReactNode {
     return (
         <AppText variant={variant} style={styles.figure}>
-            {text}
+            <Reading figure={figure} />
         </AppText>
     );
 }

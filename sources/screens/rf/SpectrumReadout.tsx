@@ -28,21 +28,16 @@ function Place({ cursor }: Cursor): ReactNode {
     const frozenAt = usePicture((picture) => picture.frozenAt);
     const hz = usePicture((picture) => chosenPoint(picture, cursor)?.hz ?? null);
     const place = hz === null ? rf.awaited : rf.spectrum[cursor === null ? 'peak' : 'cursor'](formatFrequency(hz));
-    return (
-        <AppText variant="caption" ink="secondary">
-            {joinParts(place, frozenAt !== null && rf.frozenAt(formatMoment(frozenAt, 'seconds')))}
-        </AppText>
-    );
+    return joinParts(place, frozenAt !== null && rf.frozenAt(formatMoment(frozenAt, 'seconds')));
 }
 
 function Level({ cursor }: Cursor): ReactNode {
-    const text = usePicture((picture) => {
+    return usePicture((picture) => {
         const { frame, peaks } = picture;
         const held = frame && peaks && cursor !== null && pointAt({ ...frame, binsDbfs: peaks }, cursor);
         const level = formatReading(chosenPoint(picture, cursor)?.dbfs, 1, units.dbfs);
         return joinParts(level, held && rf.spectrum.held(formatReading(held.dbfs, 1)));
     });
-    return <AppText variant="monoStrong">{text}</AppText>;
 }
 
 /** Frequency and level under the cursor, or else at the strongest bin. */
@@ -50,8 +45,12 @@ export function SpectrumReadout({ cursor, onRemoveCursor }: SpectrumReadoutProps
     return (
         <Row gap="none" style={styles.readout}>
             <Column grow>
-                <Place cursor={cursor} />
-                <Level cursor={cursor} />
+                <AppText variant="caption" ink="secondary">
+                    <Place cursor={cursor} />
+                </AppText>
+                <AppText variant="monoStrong">
+                    <Level cursor={cursor} />
+                </AppText>
             </Column>
             {cursor !== null && (
                 <GlyphButton
