@@ -23,9 +23,9 @@ async function watch(scene, forMs) {
     }
 }
 
-/** Waits out the longest backoff if need be, and then whatever is still on its way. */
-async function recover(scene) {
-    for (let [waitedS, onlineS] = [0, 0]; waitedS < 55 && onlineS < 13; waitedS++) {
+/** Gives up after the longest backoff. */
+async function watchUntilOnline(scene, forS) {
+    for (let [waitedS, onlineS] = [0, 0]; waitedS < 55 && onlineS < forS; waitedS++) {
         await watch(scene, 1000);
         onlineS = isOnline(scene) ? onlineS + 1 : 0;
     }
@@ -94,12 +94,15 @@ async function play(kind, schedule) {
     scene.weather.calm();
     scene.restoreCredentials();
     scene.services.inForeground.setState(true);
-    await recover(scene);
+    // Longer than anything that is still on its way.
+    await watchUntilOnline(scene, 13);
     // Only refused credentials may need the operator. From everything else the app comes back by itself.
     const { link } = scene.connection().driver;
     if (link.status.getState().phase === 'rejected') link.retryNow();
 
     for (const site of sortBy(scene.savedSites(), [({ standIn }) => standIn !== scene.station()])) {
+        await watchUntilOnline(scene, 1);
+        site.standIn.simulator.timers.clear();
         await watch(scene, 1000);
         expectToMatchStation(scene, site);
         await switchboard.delete(site.id);

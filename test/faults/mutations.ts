@@ -1,4 +1,4 @@
-import { attempt, range } from 'es-toolkit';
+import { attempt, identity, memoize, range } from 'es-toolkit';
 import fc from 'fast-check';
 
 const NUMBERS = [0, -1, 0.5, 15, 1e-320, 2 ** 24, 2 ** 32, 2 ** 53 - 1, -(2 ** 53 - 1), 1e21, 1.7e308, -1.7e308];
@@ -26,33 +26,33 @@ const CHANGES = {
     object: [(value) => (Array.isArray(value) ? [...value, ...value] : value), ...replacements([...NUMBERS, []])],
 };
 
+const choose = (items, number) => items[number % items.length];
 const nameOf = (key) => (/^\d+$/.test(key) ? 'entry' : key);
 
-/** The names of the fields of a JSON text, at any depth. */
-export function fieldsOf(text) {
+/** The names of a JSON text's fields, at any depth. Other text has none. */
+export const fieldsOf = memoize((text) => {
     const names = new Set();
     attempt(() => JSON.parse(text, (key) => key === 'type' || names.add(nameOf(key))));
     return [...names];
-}
+});
 
 /** Most changes keep a field's type, so that they get past the schemas. */
-function mutateField(text, roll) {
-    const choose = (items, number = roll()) => items[number % items.length];
-    const [name, way, keepsType, isEverywhere] = [choose(fieldsOf(text)), roll(), roll() % 4 > 0, roll() % 3 > 0];
+function pickChange(roll) {
+    const [way, keepsType, isEverywhere] = [roll(), roll() % 4 > 0, roll() % 3 > 0];
     const change = (value) => (keepsType ? choose(CHANGES[typeof value], way)(value) : choose(STRANGERS, way));
-    const isHit = (key) => nameOf(key) === name && (isEverywhere || roll() % 2 === 0);
-    return JSON.stringify(JSON.parse(text, (key, value) => (isHit(key) ? change(value) : value)) ?? null);
+    return (value) => (isEverywhere || roll() % 2 === 0 ? change(value) : value);
 }
 
 /** Changes up to three fields of a JSON text, or any text as a whole. */
 export function mutateText(text, roll) {
-    const isJson = attempt(() => JSON.parse(text))[0] === null;
-    if (!isJson || roll() % 20 === 0) return CHANGES.string[roll() % CHANGES.string.length](text);
-    return range(1 + (roll() % 3)).reduce((mutated) => mutateField(mutated, roll), text);
+    const fields = fieldsOf(text);
+    if (fields.length === 0 || roll() % 20 === 0) return choose(CHANGES.string, roll())(text);
+    const changes = new Map(range(1 + (roll() % 3)).map(() => [choose(fields, roll()), pickChange(roll)]));
+    return JSON.stringify(JSON.parse(text, (key, value) => (changes.get(nameOf(key)) ?? identity)(value)) ?? null);
 }
 
 export function mutateReply(reply, roll) {
-    const status = roll() % 12 === 0 ? [204, 400, 403, 404, 409, 500][roll() % 6] : reply?.status;
+    const status = roll() % 12 === 0 ? choose([204, 400, 403, 404, 409, 500], roll()) : reply?.status;
     return reply && { ...reply, status, body: mutateText(reply.body, roll) };
 }
 

@@ -62,7 +62,7 @@ describe('the Bost fork', () => {
         expect([...requests, ...sockets].filter(({ url }) => !/^(https|wss):/.test(url))).toEqual([]);
     });
 
-    it('goes on following an emergency’s position after the phone’s clock is set back', async () => {
+    it('goes on following a radio’s position after the phone’s clock is set back', async () => {
         const { simulator, connection } = await openVersion('Bost');
         simulator.emergencies.raise(2620003);
         for (const jumpMs of [0, -3_600_000]) {
@@ -70,6 +70,7 @@ describe('the Bost fork', () => {
             simulator.traffic.transmit({ from: 2620003, position: { lat: 50.2, lon: 8.4 } });
             await pass();
         }
+        expect(connection().live.positions.getState().get(2620003).at).toBe(Date.now());
         expect(connection().incidents.attention.getState()[0].lastPosition.at).toBe(Date.now());
     });
 

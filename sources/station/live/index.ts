@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { supersedes } from '@/station/link/positions';
 import type { Call } from '@/station/model/call';
 import type { Capabilities } from '@/station/model/capabilities';
 import type { StationDriver } from '@/station/model/driver';
@@ -71,8 +72,7 @@ function followRegroups(events: StationEvents): Live['regroups'] {
 function followPositions(events: StationEvents): Live['positions'] {
     const store = createMapStore<Issi, Position>();
     events.on('radio.position', ({ issi, position }) => {
-        const isNewer = position.at >= (store.getState().get(issi)?.at ?? 0);
-        if (isNewer) store.edit((positions) => positions.set(issi, position));
+        if (supersedes(position, store.getState().get(issi))) store.edit((positions) => positions.set(issi, position));
     });
     return store;
 }

@@ -51,11 +51,13 @@ const geoEvent = z.object({
     inside_radius: z.boolean(),
     alarmed: z.boolean(),
 });
-const liveReply = z.looseObject({
-    enabled: z.boolean(),
-    runtime: orNull(runtime),
-    events: usableEntries(geoEvent).catch([]),
-});
+const liveReply = z
+    .object({
+        enabled: z.boolean(),
+        runtime: orNull(runtime),
+        events: usableEntries(geoEvent).catch([]),
+    })
+    .catchall(z.json());
 
 function statusOf(kind: LiveKind, settings: ConfigTable, linkState = ''): IntegrationStatus {
     // A receiver that is logged in carries on after it is switched off.
