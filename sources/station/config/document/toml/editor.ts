@@ -17,37 +17,39 @@ interface Editor {
     toText(): string;
 }
 
+function pushTo<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
+    const list = lists.get(key);
+    if (list) list.push(item);
+    else lists.set(key, [item]);
+}
+
 export function openEditor(text: string): Editor {
     const lineEnd = text.includes('\r\n') ? '\r\n' : '\n';
     const missingEnd = text.endsWith('\n') ? '' : lineEnd;
     const statements = statementsOf(text + missingEnd);
-    const added = new Map<Statement | undefined, string[]>();
+    /** By the statement that they follow. Keys come first there, or a new header would capture them. */
+    const newKeys = new Map<Statement | undefined, string[]>();
+    const newTables = new Map<Statement | undefined, string[]>();
 
     const contents = new Map<string, Statement[]>();
     const within = (path: KeyPath): Statement[] => contents.get(idOf(path)) ?? [];
-    function list(statement: Statement): void {
-        for (const id of outerPathsOf(statement.path).map(idOf)) {
-            if (!contents.get(id)?.push(statement)) contents.set(id, [statement]);
-        }
+    function index(statement: Statement): void {
+        for (const outer of outerPathsOf(statement.path)) pushTo(contents, idOf(outer), statement);
     }
-    statements.filter(({ kind }) => kind !== 'filler').forEach(list);
+    statements.filter(({ kind }) => kind !== 'filler').forEach(index);
+
+    const tableText = (path: KeyPath, value: ConfigValue): string => tableLinesOf(path, value).join(lineEnd) + lineEnd;
 
     function keyAt(path: KeyPath): Statement | undefined {
         const [first] = within(path);
         return first?.kind === 'key' && first.path.length === path.length ? first : undefined;
     }
 
-    function addAfter(statement: Statement | undefined, lines: string[]): void {
-        const passage = lines.join(lineEnd) + lineEnd;
-        if (!added.get(statement)?.push(passage)) added.set(statement, [passage]);
-    }
-
     /** For a table that so far only its inner tables imply. */
     function addHeader(table: KeyPath): Statement {
-        const header: Statement = { kind: 'header', table, path: table, tokens: [] };
+        const header: Statement = { kind: 'header', table, path: table, tokens: [tableText(table, {})] };
         statements.push(header);
-        list(header);
-        addAfter(header, tableLinesOf(table, {}));
+        index(header);
         return header;
     }
 
@@ -56,7 +58,7 @@ export function openEditor(text: string): Editor {
         const parent = path.slice(0, -1);
         const last = within(parent).findLast(({ table }) => table.length <= parent.length) ?? addHeader(parent);
         const indent = /^[ \t]*/.exec(last.tokens[0] ?? '')?.[0];
-        addAfter(last, [indent + keyLineOf(path.slice(last.table.length), value)]);
+        pushTo(newKeys, last, indent + keyLineOf(path.slice(last.table.length), value) + lineEnd);
     }
 
     return {
@@ -73,10 +75,12 @@ export function openEditor(text: string): Editor {
         add(path, value) {
             if (!takesHeader(path, value)) return addKey(path, value);
             const scope = path.every(isString) ? statements : within(path.slice(0, -1));
-            addAfter(scope.at(-1), tableLinesOf(path, value));
+            pushTo(newTables, scope.at(-1), tableText(path, value));
         },
         toText() {
-            const edited = statements.flatMap((own) => own.tokens.concat(added.get(own) ?? [])).join('');
+            const edited = statements
+                .flatMap((own) => own.tokens.concat(newKeys.get(own) ?? [], newTables.get(own) ?? []))
+                .join('');
             return edited.slice(0, edited.length - missingEnd.length);
         },
     };

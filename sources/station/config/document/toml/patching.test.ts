@@ -63,6 +63,12 @@ const CASES = [
         { n: [{ id: 2 }, { id: 3 }] },
         '# valley\n[[n]]\nid = 2 # hill\n\n[[n]]\nid = 3\n[t]\n',
     ],
+    [
+        'a table and then a key added to a neighbour',
+        '[[n]]\nid = 1\n',
+        { n: [{ id: 1, t: {}, mcc: 2 }] },
+        '[[n]]\nid = 1\nmcc = 2\n\n[n.t]\n',
+    ],
 ] as const;
 
 it.each(CASES)('patches %s, with either line end', (_, text, values, expected) => {

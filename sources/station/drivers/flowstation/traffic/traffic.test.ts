@@ -65,6 +65,19 @@ describe('the recorded traffic', () => {
         await expectHistory(app);
     });
 
+    test('gives one heard for a call that rang while another began', async () => {
+        const app = await openApp('flowstation');
+        const ringing = { issi: 2620001, activity: 'call_individual', dest: 2620002 };
+        const last_heard = [
+            { ts: '13:00:06', ...ringing },
+            { ts: '13:00:03', issi: 2620003, activity: 'call_group', dest: 91 },
+            { ts: '13:00:00', ...ringing },
+        ];
+        app.standIn.audience.addToSnapshot(() => ({ last_heard }));
+        await reconnect(app);
+        expect(await oldestFirst(app, 'heard')).toMatchObject([{ issi: 2620001 }, { issi: 2620003 }]);
+    });
+
     test('gives one heard per transmission, which a later snapshot does not repeat', async () => {
         const app = await replay();
         const { last_heard } = inboundFrames.find(({ conn }) => conn === 3).frame;
