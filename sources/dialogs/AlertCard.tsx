@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { CapsuleButton, type CapsuleButtonProps } from '@/components/CapsuleButton';
-import { Column, Row } from '@/components/Flex';
+import { Column } from '@/components/Flex';
 import { words } from '@/text';
+import { space } from '@/theme/metrics';
 import { Overlay } from './Overlay';
 
 interface AlertCardProps {
@@ -28,10 +31,20 @@ export function AlertCard({ title, message, cancel, action, onCancel, children }
                 )}
             </Column>
             {children}
-            <Row>
-                <CapsuleButton grow look="soft" label={cancel ?? words.common.cancel} onPress={onCancel} />
-                <CapsuleButton grow {...action} />
-            </Row>
+            <View style={styles.buttons}>
+                <View style={styles.button}>
+                    <CapsuleButton look="soft" label={cancel ?? words.common.cancel} onPress={onCancel} />
+                </View>
+                <View style={styles.button}>
+                    <CapsuleButton {...action} />
+                </View>
+            </View>
         </Overlay>
     );
 }
+
+const styles = StyleSheet.create({
+    // Labels too long to stand side by side are stacked, with the action on top.
+    buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm },
+    button: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+});

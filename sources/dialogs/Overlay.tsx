@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { useContext, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { radius, space } from '@/theme/metrics';
+import { LayerContext } from './layerContext';
 import { useBackButton } from './useBackButton';
 
 interface OverlayProps {
@@ -23,10 +24,22 @@ const FRAMES = {
     docked: { width: '100%', flexShrink: 1 },
 } as const;
 
+/** Brings a browser's keyboard focus into the dialog. A field after it that wants the focus still gets it. */
+function FocusStart(): ReactNode {
+    const view = useRef<View>(null);
+    useLayoutEffect(() => view.current?.focus(), []);
+    return <View ref={view} tabIndex={-1} />;
+}
+
 /** A scrim with a scrolling card on it, clear of the keyboard. */
 export function Overlay({ label, shape, header, onDismiss, children }: OverlayProps): ReactNode {
     const isDocked = shape === 'docked';
-    useBackButton(onDismiss);
+    const { isOnTop } = useContext(LayerContext);
+    useBackButton(onDismiss, isOnTop);
+
+    function onKeyDownCapture({ key }: { key: string }): void {
+        if (key === 'Escape') onDismiss();
+    }
 
     return (
         <KeyboardAvoidingView behavior="padding" automaticOffset style={FILL}>
@@ -38,8 +51,10 @@ export function Overlay({ label, shape, header, onDismiss, children }: OverlayPr
                         aria-modal
                         aria-label={label}
                         onAccessibilityEscape={onDismiss}
+                        {...Platform.select({ web: { onKeyDownCapture } })}
                         style={styles.card(isDocked)}
                     >
+                        {isOnTop && Platform.OS === 'web' && <FocusStart />}
                         {header}
                         <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
                             <View style={styles.body(isDocked, Boolean(header))}>{children}</View>

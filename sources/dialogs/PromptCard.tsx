@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { EntryField } from '@/components/EntryField';
 import { AlertCard } from './AlertCard';
 import type { Prompt } from './dialogs';
+import { useSheetDraft } from './useSheetDraft';
 
 interface PromptCardProps {
     prompt: Prompt;
@@ -12,6 +13,7 @@ export function PromptCard({ prompt, close }: PromptCardProps): ReactNode {
     const [text, setText] = useState(prompt.initial ?? '');
     const [error, setError] = useState<string | null>(null);
     const [busy, setBusy] = useState(false);
+    useSheetDraft(text !== (prompt.initial ?? ''));
 
     async function submit(): Promise<void> {
         if (busy) return;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
@@ -6,29 +6,28 @@ import { Row } from '@/components/Flex';
 import { GlyphButton } from '@/components/GlyphButton';
 import { words } from '@/text';
 import { space } from '@/theme/metrics';
-import { useDialogs, type Sheet } from './dialogs';
+import { useDialogs, type Confirmation, type Sheet } from './dialogs';
 import { Overlay } from './Overlay';
-import { SheetDraftContext } from './useSheetDraft';
 
 const CENTRED_FROM = 540;
 
 interface SlideUpPanelProps {
     sheet: Sheet<unknown>;
+    guard: Confirmation | null;
     close(result?: unknown): void;
 }
 
-export function SlideUpPanel({ sheet, close }: SlideUpPanelProps): ReactNode {
+export function SlideUpPanel({ sheet, guard, close }: SlideUpPanelProps): ReactNode {
     const dialogs = useDialogs();
     const { width } = useWindowDimensions();
-    const [hasDraft, setHasDraft] = useState(false);
 
     async function dismiss(): Promise<void> {
-        if (!hasDraft || (await dialogs.confirm({ ...words.common.discard, destructive: true }))) close();
+        if (!guard || (await dialogs.confirm(guard))) close();
     }
 
     const header = (
-        <Row justify="space-between" style={styles.header}>
-            <AppText role="heading" variant="heading">
+        <Row style={styles.header}>
+            <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
                 {sheet.title}
             </AppText>
             <GlyphButton icon="close" label={words.common.close} ink="secondary" onPress={dismiss} />
@@ -42,11 +41,12 @@ export function SlideUpPanel({ sheet, close }: SlideUpPanelProps): ReactNode {
             header={header}
             onDismiss={dismiss}
         >
-            <SheetDraftContext value={setHasDraft}>{sheet.render(close)}</SheetDraftContext>
+            {sheet.render(close)}
         </Overlay>
     );
 }
 
 const styles = StyleSheet.create({
     header: { paddingLeft: space.xl, paddingRight: space.sm, paddingVertical: space.sm },
+    title: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { words } from '@/text';
 
 export interface Confirmation {
     title: string;
@@ -33,7 +34,15 @@ export type Request =
     | { kind: 'prompt'; prompt: Prompt }
     | { kind: 'sheet'; sheet: Sheet<unknown> };
 
-export type Layer = Request & { id: number; close(result?: unknown): void };
+export type Layer = Request & {
+    id: number;
+    /** What to ask before it is dismissed, while that would lose something. */
+    guard: Confirmation | null;
+    /** Hidden, with what was typed still in it. */
+    isAside: boolean;
+    setGuard(guard: Confirmation | null): void;
+    close(result?: unknown): void;
+};
 
 export interface Toast {
     id: number;
@@ -43,12 +52,17 @@ export interface Toast {
 
 export interface Dialogs {
     confirm(confirmation: Confirmation): Promise<boolean>;
+    /** Asks whether unsaved edits may go. */
+    confirmDiscard(): Promise<boolean>;
     /** Gives whether the text was submitted. */
     prompt(prompt: Prompt): Promise<boolean>;
     /** Gives undefined when it is dismissed. */
     sheet<Result = void>(sheet: Sheet<Result>): Promise<Result | undefined>;
     toast(message: string, tone?: Toast['tone']): void;
     dismissAll(): void;
+    /** Clears the screen for something urgent. A dialog with something to lose waits for `bringBack`. */
+    makeWay(): void;
+    bringBack(): void;
 }
 
 export interface DialogStack extends Dialogs {
@@ -56,10 +70,16 @@ export interface DialogStack extends Dialogs {
     currentToast: StoreApi<Toast | null>;
 }
 
+export const DISCARD: Confirmation = { ...words.common.discard, destructive: true };
+
 export function createDialogStack(): DialogStack {
     const layers = createStore<readonly Layer[]>(() => []);
     const currentToast = createStore<Toast | null>(() => null);
     let lastId = 0;
+
+    function update(id: number, change: Partial<Pick<Layer, 'guard' | 'isAside'>>): void {
+        layers.setState((open) => open.map((layer) => (layer.id === id ? { ...layer, ...change } : layer)), true);
+    }
 
     function present<Result>(request: Request): Promise<Result | undefined> {
         return new Promise((resolve) => {
@@ -68,18 +88,28 @@ export function createDialogStack(): DialogStack {
                 layers.setState((open) => open.filter((layer) => layer.id !== id), true);
                 resolve(result as Result | undefined);
             };
-            layers.setState((open) => [...open, { ...request, id, close }], true);
+            const setGuard = (guard: Layer['guard']): void => update(id, { guard });
+            const layer = { ...request, id, guard: null, isAside: false, setGuard, close };
+            layers.setState((open) => [...open, layer], true);
         });
+    }
+
+    async function confirm(confirmation: Confirmation): Promise<boolean> {
+        return (await present({ kind: 'confirm', confirmation })) === true;
     }
 
     return {
         layers,
         currentToast,
-        confirm: async (confirmation) => (await present({ kind: 'confirm', confirmation })) === true,
+        confirm,
+        confirmDiscard: () => confirm(DISCARD),
         prompt: async (prompt) => (await present({ kind: 'prompt', prompt })) === true,
         sheet: (sheet) => present({ kind: 'sheet', sheet }),
         toast: (message, tone = 'good') => currentToast.setState({ id: ++lastId, message, tone }, true),
         dismissAll: () => layers.getState().forEach((layer) => layer.close()),
+        makeWay: () =>
+            layers.getState().forEach(({ id, guard, close }) => (guard ? update(id, { isAside: true }) : close())),
+        bringBack: () => layers.getState().forEach(({ id }) => update(id, { isAside: false })),
     };
 }
 

@@ -1,13 +1,13 @@
-import { noop } from 'es-toolkit';
-import { createContext, useContext, useEffect } from 'react';
+import { useContext, useEffect } from 'react';
+import { DISCARD, type Confirmation } from './dialogs';
+import { LayerContext } from './layerContext';
 
-export const SheetDraftContext = createContext<(hasDraft: boolean) => void>(noop);
-
-/** Makes the surrounding sheet ask before it is dismissed with something typed in it. */
-export function useSheetDraft(hasDraft: boolean): void {
-    const report = useContext(SheetDraftContext);
+/** Tells the surrounding dialog that it holds work which must not go unasked. Keep the question stable. */
+export function useSheetDraft(hasDraft: boolean, question: Confirmation = DISCARD): void {
+    const { setGuard } = useContext(LayerContext);
     useEffect(() => {
-        report(hasDraft);
-        return () => report(false);
-    }, [report, hasDraft]);
+        if (!hasDraft) return;
+        setGuard(question);
+        return () => setGuard(null);
+    }, [setGuard, hasDraft, question]);
 }

@@ -45,6 +45,16 @@ export function joinParts(...parts: (string | number | null | undefined | false)
     return parts.filter((part) => part || part === 0).join(' · ');
 }
 
+/** "2620001 DL0ALFA". The number leads and always shows, because a name can be out of date. */
+export function formatRadio(issi: number | null, name: string | null): string {
+    return issi === null ? unknown : `${issi} ${name ?? ''}`.trim();
+}
+
+/** "TG 91 Worldwide". */
+export function formatTalkgroup(talkgroup: number, name: string | null): string {
+    return `${words.common.talkgroupNumber(talkgroup)} ${name ?? ''}`.trim();
+}
+
 export function formatCoordinates({ lat, lon }: { lat: number; lon: number }): string {
     return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }

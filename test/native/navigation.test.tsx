@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { pass, press, renderApp } from './renderApp';
 
@@ -24,6 +24,23 @@ test('a tablet has the sidebar in place of tabs, and a radio opens beside the li
     await press(/2620003/);
     expect(screen.getByRole('button', { name: 'Send SDS' })).toBeTruthy();
     expect(screen.getByRole('button', { name: /2620001/ })).toBeTruthy();
+});
+
+test('a half-typed SDS steps aside for an emergency, and returns after it', async () => {
+    const { simulator } = await renderApp({ kind: 'token' });
+    await press('Radios', 'tab');
+    await press(/2620001/);
+    await press('Send SDS');
+    await fireEvent.changeText(screen.getByLabelText('Message'), 'Meet at the mast');
+
+    simulator.emergencies.raise(2620004);
+    await pass();
+    await press(/Emergency from 2620004/);
+    expect(screen.getByRole('button', { name: 'Clear' })).toBeTruthy();
+    expect(screen.queryByLabelText('Message')).toBeNull();
+
+    await press('Back');
+    expect(screen.getByDisplayValue('Meet at the mast')).toBeTruthy();
 });
 
 if (Platform.OS === 'android') {

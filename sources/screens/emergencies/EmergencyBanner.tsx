@@ -39,7 +39,7 @@ function Banner({ incident, others }: { incident: Incident; others: Incident[] }
     useEffect(() => AccessibilityInfo.announceForAccessibility(title), [incident.id, title]);
 
     function open(): void {
-        dialogs.dismissAll();
+        dialogs.makeWay();
         go.to('Emergencies');
     }
 

@@ -4,11 +4,11 @@ import { FilterBox } from '@/components/FilterBox';
 import { Column } from '@/components/Flex';
 import { PageList } from '@/components/PageList';
 import { PageBar } from '@/components/PageScroll';
+import { SectionHeading } from '@/components/SectionHeading';
 import { useConnection } from '@/hooks/useConnection';
 import { useLive } from '@/hooks/useLive';
 import type { Incident } from '@/station/emergencies/incident';
 import { words } from '@/text';
-import { ListHeading } from './ListHeading';
 import { PastIncidentRow } from './PastIncidentRow';
 import { searchHistory } from './searchHistory';
 
@@ -29,7 +29,7 @@ export function HistoryList({ children }: PropsWithChildren): ReactNode {
             <Column gap="xl">
                 {children}
                 <Column gap="sm">
-                    <ListHeading title={labels.history} />
+                    <SectionHeading title={labels.history} />
                     {history.length > 0 && (
                         <FilterBox
                             label={labels.search}

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Flex';
-import { useRadioName } from '@/hooks/useRadioName';
-import { useTalkgroupName } from '@/hooks/useTalkgroupName';
+import { useCalledParty } from '@/hooks/useCalledParty';
 import { Age } from '@/screens/shared/Age';
 import type { Incident } from '@/station/emergencies/incident';
 import type { Position } from '@/station/model/radio';
 import { words } from '@/text';
-import { formatCoordinates, formatMoment, joinParts } from '@/text/format';
+import { formatCoordinates, formatMoment } from '@/text/format';
 
 interface FactProps {
     title: string;
@@ -36,10 +35,8 @@ function Place({ title, position }: { title: string; position: Position }): Reac
     return <Fact title={title} value={formatCoordinates(position)} at={position.at} />;
 }
 
-function CalledParty({ talkgroup, peer }: NonNullable<Incident['call']>): ReactNode {
-    const group = joinParts(useTalkgroupName(talkgroup), talkgroup && words.common.talkgroupNumber(talkgroup));
-    const radio = joinParts(useRadioName(peer), peer);
-    return <Fact title={labels.called} value={group || radio || words.common.unknown} />;
+function CalledParty(call: NonNullable<Incident['call']>): ReactNode {
+    return <Fact title={labels.called} value={useCalledParty(call)} />;
 }
 
 export function IncidentFacts({ incident }: { incident: Incident }): ReactNode {

@@ -27,7 +27,7 @@ export function IntegrationsScreen(): ReactNode {
     async function open(topic: Topic): Promise<void> {
         if (!isSplit) return go.to('Integration', { kind: topic });
         if (topic === opened) return;
-        if (!hasEdits || (await dialogs.confirm({ ...words.common.discard, destructive: true }))) setOpened(topic);
+        if (!hasEdits || (await dialogs.confirmDiscard())) setOpened(topic);
     }
 
     const rowFor = (topic: Topic): ReactNode => (

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { AppText } from '@/components/AppText';
 import { space } from '@/theme/metrics';
+import { AppText } from './AppText';
 
-export function ListHeading({ title }: { title: string }): ReactNode {
+/** Stands over a card or a list, in line with the text of its rows. */
+export function SectionHeading({ title }: { title: string }): ReactNode {
     return (
         <AppText role="heading" aria-level={2} variant="section" ink="secondary" style={styles.heading}>
             {title}
@@ -11,4 +12,6 @@ export function ListHeading({ title }: { title: string }): ReactNode {
     );
 }
 
-const styles = StyleSheet.create({ heading: { paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({
+    heading: { paddingHorizontal: space.lg },
+});
