@@ -24,11 +24,11 @@ export const ReadoutTile = memo(function ReadoutTile(props: ReadoutTileProps) {
     const { label, icon, tone, value, isStatus, caption, onPress } = props;
     return (
         <Tappable onPress={onPress} style={styles.tile}>
-            <Row>
-                <GlyphDisc name={icon} tone={tone} diameter={26} />
-                <AppText variant="detail" ink="secondary" numberOfLines={1}>
+            <Row gap="xs" justify="space-between">
+                <AppText variant="detail" ink="secondary">
                     {label}
                 </AppText>
+                <GlyphDisc name={icon} tone={tone} diameter={24} />
             </Row>
             <View>
                 <AppText
@@ -39,7 +39,7 @@ export const ReadoutTile = memo(function ReadoutTile(props: ReadoutTileProps) {
                 >
                     {value}
                 </AppText>
-                <AppText variant="caption" ink="secondary" numberOfLines={1}>
+                <AppText variant="caption" ink="secondary" numberOfLines={2}>
                     {caption}
                 </AppText>
             </View>
@@ -48,5 +48,12 @@ export const ReadoutTile = memo(function ReadoutTile(props: ReadoutTileProps) {
 });
 
 const styles = StyleSheet.create((theme) => ({
-    tile: { flex: 1, gap: space.sm, padding: space.md, borderRadius: radius.card, backgroundColor: theme.colors.card },
+    tile: {
+        flex: 1,
+        justifyContent: 'space-between',
+        gap: space.sm,
+        padding: space.md,
+        borderRadius: radius.card,
+        backgroundColor: theme.colors.card,
+    },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { NoticeStrip } from '@/components/NoticeStrip';
 import { PageScroll } from '@/components/PageScroll';
 import { PanelSection } from '@/components/PanelSection';
-import { ToneTag } from '@/components/ToneTag';
+import { usePaneLayout } from '@/components/usePaneLayout';
 import { useConnection } from '@/hooks/useConnection';
 import { useLive } from '@/hooks/useLive';
 import { ScreenFrame } from '@/screens/frame/ScreenFrame';
@@ -11,16 +11,19 @@ import { LiveValues } from '@/screens/shared/LiveValues';
 import { RouteRow } from '@/screens/shared/RouteRow';
 import { words } from '@/text';
 import { DemoControls } from './DemoControls';
+import { RecentTraffic } from './RecentTraffic';
 import { SlotGrid } from './SlotGrid';
 import { StatusTiles } from './StatusTiles';
+import { UnreachableAdvice } from './UnreachableAdvice';
 
 export function DashboardScreen(): ReactNode {
-    const { live, driver, isDemo } = useConnection();
+    const { live, driver } = useConnection();
     const fallback = useLive(live.status, (status) => status.fallback);
     const { simulate } = driver.emergencies;
+    const { hasSidebar } = usePaneLayout();
 
     return (
-        <ScreenFrame wide actions={isDemo && <ToneTag label={words.dashboard.simulated} tone="brand" />}>
+        <ScreenFrame wide>
             <PageScroll wide>
                 {fallback && (
                     <NoticeStrip
@@ -33,11 +36,16 @@ export function DashboardScreen(): ReactNode {
                     <StatusTiles />
                     <SlotGrid />
                 </LiveValues>
+                <UnreachableAdvice />
                 <WatchingOffer />
-                <PanelSection>
-                    <RouteRow name="Emergencies" />
-                    <RouteRow name="Rf" />
-                </PanelSection>
+                {hasSidebar ? (
+                    <RecentTraffic />
+                ) : (
+                    <PanelSection>
+                        <RouteRow name="Emergencies" />
+                        <RouteRow name="Rf" />
+                    </PanelSection>
+                )}
                 {simulate && <DemoControls raiseEmergency={simulate} />}
             </PageScroll>
         </ScreenFrame>

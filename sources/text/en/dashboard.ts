@@ -19,7 +19,8 @@ export const dashboard = {
     slot: (timeslot: number): string => `TS${timeslot}`,
     control: 'Control',
     idle: 'Idle',
-    simulated: 'Simulated',
+    recentlyHeard: 'Recently heard',
+    recentMessages: 'Recent messages',
     raiseEmergency: 'Raise an emergency now',
     fallback: {
         title: 'Running on its fallback config',

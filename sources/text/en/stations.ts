@@ -74,7 +74,7 @@ export const stations = {
         },
         localNetwork: {
             title: 'Is Tetrode allowed on the local network?',
-            body: 'On iPhone and iPad, switch on Local Network in the system settings for Tetrode. If you have just allowed it, test again.',
+            body: 'On iPhone and iPad, switch on Local Network in the system settings for Tetrode. If you have just allowed it, try again.',
             action: 'Open system settings',
         },
     },
