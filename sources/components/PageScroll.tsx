@@ -4,8 +4,8 @@ import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-
 import { StyleSheet } from 'react-native-unistyles';
 import { size, space } from '@/theme/metrics';
 
-/** Leaves room under a focused field for its error. */
-const KEYBOARD_GAP = 64;
+/** Leaves room under a focused field for its error, and for a bar that rides on the keyboard. */
+const KEYBOARD_GAP = 48 + size.editBar;
 const FILL_HEIGHT = { flexGrow: 1 };
 
 type PageProps = PropsWithChildren<{ wide?: boolean }>;

@@ -15,6 +15,8 @@ export const size = {
     target: 44,
     row: Platform.select({ ios: 48, default: 56 }),
     header: 56,
-    page: 800,
+    /** The bar under a long form, with its margins. */
+    editBar: 68,
+    page: 880,
     widePage: 1200,
 } as const;

@@ -1,16 +1,10 @@
 import { memo, useDeferredValue, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
-import { AppText } from '@/components/AppText';
-import { CapsuleButton } from '@/components/CapsuleButton';
-import { Column } from '@/components/Flex';
-import { useDialogs } from '@/dialogs';
 import { useLive } from '@/hooks/useLive';
 import type { StationCommand } from '@/hooks/useStationCommand';
+import { EditBar } from '@/screens/shared/EditBar';
 import { changesBetween } from '@/station/config/document/values';
 import { hasEdits, type DraftState } from '@/station/config/form/draft';
 import { words } from '@/text';
-import { space } from '@/theme/metrics';
 import { useDraft } from './useDraft';
 
 interface ApplyBarProps {
@@ -21,28 +15,15 @@ interface ApplyBarProps {
 const labels = words.config;
 
 const Bar = memo(function Bar({ apply, onDiscard, count }: ApplyBarProps & { count: number | null }) {
-    const dialogs = useDialogs();
-    const isEdited = count !== null;
-
-    async function discard(): Promise<void> {
-        if (await dialogs.confirm({ ...words.common.discard, destructive: true })) onDiscard();
-    }
-
     return (
-        <View style={styles.bar}>
-            <Column grow>
-                <AppText variant={isEdited ? 'detailStrong' : 'detail'} ink={isEdited ? 'text' : 'secondary'}>
-                    {isEdited ? labels.edited(count) : labels.unedited}
-                </AppText>
-            </Column>
-            {isEdited && <CapsuleButton look="soft" label={labels.discard} onPress={discard} />}
-            <CapsuleButton
-                label={labels.apply}
-                busy={apply.busy}
-                disabled={apply.disabled || !isEdited}
-                onPress={apply.run}
-            />
-        </View>
+        <EditBar
+            wide
+            summary={count === null ? labels.unedited : labels.edited(count)}
+            hasEdits={count !== null}
+            sendLabel={labels.apply}
+            send={apply}
+            onDiscard={onDiscard}
+        />
     );
 });
 
@@ -56,17 +37,3 @@ function countEdits(state: DraftState): number | null {
 export function ApplyBar(props: ApplyBarProps): ReactNode {
     return <Bar {...props} count={useDeferredValue(useLive(useDraft(), countEdits))} />;
 }
-
-const styles = StyleSheet.create((theme, runtime) => ({
-    bar: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.sm,
-        paddingHorizontal: space.lg,
-        paddingTop: space.sm,
-        paddingBottom: space.sm + runtime.insets.bottom,
-        borderTopWidth: StyleSheet.hairlineWidth,
-        borderColor: theme.colors.divider,
-        backgroundColor: theme.colors.card,
-    },
-}));

@@ -13,7 +13,7 @@ import { withoutSecrets } from '@/station/config/document/secrets';
 import type { DraftState } from '@/station/config/form/draft';
 import { ConfigError } from '@/station/model/config';
 import { words } from '@/text';
-import { radius, space } from '@/theme/metrics';
+import { radius, size, space } from '@/theme/metrics';
 import { typography } from '@/theme/typography';
 import { ConfigTools } from './ConfigTools';
 import { useDraft } from './useDraft';
@@ -76,7 +76,7 @@ function TextArea(): ReactNode {
 export function TextEditor({ notice }: { notice: ReactNode }): ReactNode {
     const isBroken = useLive(useDraft(), ({ base }) => base.values === null);
     return (
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={FILL}>
+        <KeyboardAvoidingView behavior="padding" automaticOffset keyboardVerticalOffset={size.editBar} style={FILL}>
             <View style={styles.page}>
                 {notice}
                 {isBroken && <ConfigTools />}

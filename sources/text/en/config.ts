@@ -15,7 +15,6 @@ export const config = {
         body: 'The station cannot start on it. Mend the text, or go back to an earlier config from History.',
     },
     apply: 'Apply',
-    discard: 'Discard',
     unedited: 'No changes',
     edited: (count: number): string => (count === 0 ? 'Edited' : counted(count, 'change')),
     mendFirst: (title: string, objection: string): string => `Check “${title}” first. ${objection}`,

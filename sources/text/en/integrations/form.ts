@@ -3,7 +3,7 @@ const NOBODY_IF_ZERO = '0 means nobody.';
 
 export const form = {
     more: 'More settings',
-    discard: 'Discard',
+    unsaved: 'Not saved yet',
     secretKept: 'Stored',
     secretHint: 'Type a new one to replace it.',
     secretUnset: 'Not set',
