@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { space } from '@/theme/metrics';
 import type { Tone } from '@/theme/palettes';
@@ -18,21 +18,29 @@ interface BlankSlateProps {
     action?: CapsuleButtonProps;
 }
 
-/** The empty, loading and error state of a screen. */
+const FILL_HEIGHT = { flexGrow: 1 };
+
+/** The empty, loading and error state of a screen. It scrolls where large text outgrows the room. */
 export function BlankSlate({ icon, tone, title, body, action }: BlankSlateProps): ReactNode {
     return (
-        <View style={styles.slate}>
-            {icon ? <GlyphDisc name={icon} tone={tone} diameter={64} /> : <Spinner />}
-            <AppText variant={icon ? 'title' : 'detail'} ink={icon ? 'text' : 'secondary'} align="center">
-                {title}
-            </AppText>
-            {body !== undefined && (
-                <AppText variant="detail" ink="secondary" align="center">
-                    {body}
+        <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={FILL_HEIGHT}
+        >
+            <View style={styles.slate}>
+                {icon ? <GlyphDisc name={icon} tone={tone} diameter={64} /> : <Spinner />}
+                <AppText variant={icon ? 'title' : 'detail'} ink={icon ? 'text' : 'secondary'} align="center">
+                    {title}
                 </AppText>
-            )}
-            {action && <CapsuleButton {...action} />}
-        </View>
+                {body !== undefined && (
+                    <AppText variant="detail" ink="secondary" align="center">
+                        {body}
+                    </AppText>
+                )}
+                {action && <CapsuleButton {...action} />}
+            </View>
+        </ScrollView>
     );
 }
 

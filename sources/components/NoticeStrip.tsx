@@ -27,7 +27,7 @@ export function NoticeStrip({ tone, icon = ICONS[tone], title, body, action }: N
     return (
         <Dimmed value={false}>
             <View role="status" aria-live="polite" style={styles.strip(tone)}>
-                <View style={styles.message}>
+                <View style={styles.message(Boolean(body))}>
                     <Glyph name={icon ?? 'information-circle-outline'} size={18} ink={tone} />
                     <Column grow>
                         <AppText variant="detailStrong">{title}</AppText>
@@ -58,12 +58,13 @@ const styles = StyleSheet.create((theme) => ({
         borderColor: tone === 'neutral' ? theme.colors.faint : theme.tones[tone].solid,
         backgroundColor: theme.tones[tone].fill,
     }),
-    message: {
+    // A bare title wraps before it sends the button to a line of its own.
+    message: (hasBody: boolean) => ({
         flexGrow: 1,
         flexShrink: 1,
-        flexBasis: 200,
+        flexBasis: hasBody ? 200 : 140,
         flexDirection: 'row',
         gap: space.sm,
         paddingVertical: space.sm,
-    },
+    }),
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { radius, space } from '@/theme/metrics';
 import { AppText } from './AppText';
+import { SectionHeading } from './SectionHeading';
 
 interface PanelSectionProps {
     title?: string;
@@ -26,14 +27,10 @@ function withDividers(rows: ReactNode): ReactNode {
 export function PanelSection({ title, footer, padded = false, children }: PanelSectionProps): ReactNode {
     return (
         <View style={styles.section}>
-            {title !== undefined && (
-                <AppText role="heading" aria-level={2} variant="section" ink="secondary" style={styles.inset}>
-                    {title}
-                </AppText>
-            )}
+            {title !== undefined && <SectionHeading title={title} />}
             <View style={styles.card(padded)}>{padded ? children : withDividers(children)}</View>
             {footer !== undefined && (
-                <AppText variant="caption" ink="secondary" style={styles.inset}>
+                <AppText variant="caption" ink="secondary" style={styles.footer}>
                     {footer}
                 </AppText>
             )}
@@ -43,7 +40,7 @@ export function PanelSection({ title, footer, padded = false, children }: PanelS
 
 const styles = StyleSheet.create((theme) => ({
     section: { gap: space.sm },
-    inset: { paddingHorizontal: space.lg },
+    footer: { paddingHorizontal: space.lg },
     card: (padded: boolean) => ({
         overflow: 'hidden',
         borderRadius: radius.card,

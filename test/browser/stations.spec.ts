@@ -58,6 +58,7 @@ test('a station is added from a pasted URL, renamed offline, reopened on a link,
     await app.button('Back').click();
     await app.button('Keep editing').click();
     await app.button('Save').click();
+    await expect(app.button(/Radios online/)).toBeVisible();
 
     await app.button(/^Valley.*Switch station/).click();
     await app.button('Edit Valley').click();
@@ -112,7 +113,7 @@ test('radios are named, found by that name, and regrouped together', async ({ ap
     await app.field('Search radios').fill('0001');
     await page.getByRole('checkbox', { name: /2620001/ }).click();
     await app.button('Regroup').click();
-    await app.choice(/^91 /).click();
+    await app.choice(/^TG 91 /).click();
     await app.button('Assign').click();
 
     await expect(page.getByRole('listitem')).toHaveText([/Mast crew.*Refused by the radio/, /2620001.*already has it/]);

@@ -12,6 +12,9 @@ import { ROUTES } from './routes';
 const Drawer = createDrawerNavigator<DrawerParams>();
 const Stack = createNativeStackNavigator<RouteParams>();
 
+/** A link to another radio or integration opens a screen of its own, over whatever is typed on this one. */
+const subjectOf = ({ params }: { params?: object }): string | undefined => params && JSON.stringify(params);
+
 function ScreenStack(): ReactNode {
     return (
         <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -19,6 +22,7 @@ function ScreenStack(): ReactNode {
                 <Stack.Screen
                     key={route.name}
                     name={route.name}
+                    getId={subjectOf}
                     options={{ animation: isTopLevel(route.name) ? 'none' : 'default' }}
                 >
                     {({ route: { key, params } }) => <RouteHost route={route} routeKey={key} params={params} />}

@@ -4,8 +4,7 @@ import { Column } from '@/components/Flex';
 import { GlyphDisc } from '@/components/GlyphDisc';
 import { PanelSection } from '@/components/PanelSection';
 import { RowFrame } from '@/components/RowFrame';
-import { useRadioName } from '@/hooks/useRadioName';
-import { useTalkgroupName } from '@/hooks/useTalkgroupName';
+import { useCalledParty } from '@/hooks/useCalledParty';
 import { FollowButton } from '@/screens/glance/FollowButton';
 import { RadioLinkRow } from '@/screens/shared/RadioLinkRow';
 import { EMERGENCY_PRIORITY, type Call } from '@/station/model/call';
@@ -17,11 +16,7 @@ import { callTone } from './callTone';
 const labels = words.calls;
 
 export const CallCard = memo(function CallCard({ call }: { call: Call }) {
-    const talkgroupName = useTalkgroupName(call.talkgroup);
-    const peerName = useRadioName(call.peer);
-    const target = call.talkgroup
-        ? joinParts(talkgroupName, words.common.talkgroupNumber(call.talkgroup))
-        : joinParts(peerName, call.peer);
+    const target = useCalledParty(call);
     const isEmergency = call.priority === EMERGENCY_PRIORITY;
     const slots = call.slots.map(({ timeslot, carrier }) => labels.slotOnCarrier(timeslot, carrier));
 
@@ -34,7 +29,7 @@ export const CallCard = memo(function CallCard({ call }: { call: Call }) {
                     diameter={40}
                 />
                 <Column grow>
-                    <AppText variant="heading">{target || words.common.unknown}</AppText>
+                    <AppText variant="heading">{target}</AppText>
                     <AppText variant="detail" ink={isEmergency ? 'danger' : 'secondary'}>
                         {joinParts(
                             labels.kinds[call.kind],

@@ -11,27 +11,38 @@ import { size, space } from '@/theme/metrics';
 import { LinkCaption } from './LinkCaption';
 import { PlacementContext } from './placement';
 
-export function ConsoleHeader({ title, actions }: { title?: string; actions?: ReactNode }): ReactNode {
+interface ConsoleHeaderProps {
+    title?: string;
+    actions?: ReactNode;
+    wide?: boolean;
+}
+
+export function ConsoleHeader({ title, actions, wide = false }: ConsoleHeaderProps): ReactNode {
     const { goBack, title: routeTitle } = useContext(PlacementContext);
     const hasStation = useContext(ConnectionContext) !== null;
     const { hasSidebar } = usePaneLayout();
     const heading = (
-        <AppText role="heading" variant="title" numberOfLines={1}>
+        <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {title ?? routeTitle}
         </AppText>
     );
 
     return (
-        <View style={styles.header(goBack !== null)}>
+        <View style={styles.header(goBack !== null, wide)}>
             {goBack && <GlyphButton icon="chevron-back" label={words.common.back} onPress={goBack} />}
-            <Column grow>{hasStation && !hasSidebar ? <LinkCaption>{heading}</LinkCaption> : heading}</Column>
+            <Column grow style={styles.words}>
+                {hasStation && !hasSidebar ? <LinkCaption>{heading}</LinkCaption> : heading}
+            </Column>
             {actions}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    header: (hasBack: boolean) => ({
+    header: (hasBack: boolean, wide: boolean) => ({
+        width: '100%',
+        maxWidth: wide ? size.widePage : size.page,
+        alignSelf: 'center',
         flexDirection: 'row',
         alignItems: 'center',
         minHeight: size.header + space.sm,
@@ -39,4 +50,5 @@ const styles = StyleSheet.create({
         paddingLeft: hasBack ? space.xs : space.xl,
         paddingRight: space.md,
     }),
+    words: { marginRight: space.sm },
 });

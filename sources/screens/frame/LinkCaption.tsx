@@ -5,6 +5,7 @@ import { Row } from '@/components/Flex';
 import { Glyph } from '@/components/Glyph';
 import { Lamp } from '@/components/Lamp';
 import { Tappable } from '@/components/Tappable';
+import { ToneTag } from '@/components/ToneTag';
 import { useConnection } from '@/hooks/useConnection';
 import { useGo } from '@/hooks/useGo';
 import { useLive } from '@/hooks/useLive';
@@ -18,7 +19,8 @@ export const LINK_TONES = { connecting: 'info', online: 'good', offline: 'neutra
 export function LinkCaption({ children }: { children: ReactNode }): ReactNode {
     const go = useGo();
     const name = useLive(useRuntime().stationName) ?? '';
-    const phase = useLive(useConnection().live.link, (link) => link.phase);
+    const { live, isDemo } = useConnection();
+    const phase = useLive(live.link, (link) => link.phase);
     const state = words.shell.link[phase];
 
     return (
@@ -32,8 +34,9 @@ export function LinkCaption({ children }: { children: ReactNode }): ReactNode {
                 <Row gap="xs">
                     <Lamp tone={LINK_TONES[phase]} />
                     <AppText variant="caption" ink="secondary" numberOfLines={1}>
-                        {joinParts(state, name)}
+                        {joinParts(state, !isDemo && name)}
                     </AppText>
+                    {isDemo && <ToneTag label={words.shell.demo} tone="brand" />}
                     <Glyph name="chevron-down" size={12} ink="secondary" />
                 </Row>
             </Tappable>

@@ -12,7 +12,7 @@ interface ScreenFrameProps {
     title?: string;
     /** Buttons at the end of the header. */
     actions?: ReactNode;
-    /** Lines the notices up with a wide page. */
+    /** Lines the header and the notices up with a wide page. */
     wide?: boolean;
     /** For a screen that is not about the open station. */
     withoutLinkNotice?: boolean;
@@ -25,7 +25,7 @@ export function ScreenFrame({ title, actions, wide, withoutLinkNotice, children 
     const isVisible = useIsVisible();
     return (
         <Column grow>
-            <ConsoleHeader title={title} actions={actions} />
+            <ConsoleHeader title={title} actions={actions} wide={wide} />
             {isVisible && hasStation && !withoutLinkNotice && (
                 <RestartNotice wide={wide} otherwise={<LinkNotice wide={wide} />} />
             )}

@@ -34,7 +34,7 @@ function UptimeRow(): ReactNode {
     const startedAt = useLive(useConnection().live.status, ({ health }) => (isOnline ? health?.startedAt : null));
     const uptime = useClock((now) => (startedAt ? formatSpan(now - startedAt) : unknown));
     const since = startedAt ? labels.runningSince(formatMoment(startedAt)) : undefined;
-    return <PanelRow mono title={labels.uptime} subtitle={since} value={uptime} />;
+    return <PanelRow title={labels.uptime} subtitle={since} value={uptime} />;
 }
 
 export function RunningPanel(): ReactNode {

@@ -5,6 +5,7 @@ import { radioNameOf, talkgroupNameOf } from '@/station/core';
 import type { Call } from '@/station/model/call';
 import type { Issi } from '@/station/model/identity';
 import { words } from '@/text';
+import { formatTalkgroup } from '@/text/format';
 
 const { cutCalls, cutsUpdate } = words.maintenance;
 
@@ -12,9 +13,7 @@ function nameCall(connection: Connection, { talkgroup, caller, peer }: Call): st
     const nameRadio = (issi: Issi | null): string =>
         issi === null ? words.common.unknown : (radioNameOf(connection, issi) ?? String(issi));
     if (talkgroup === null) return cutCalls.between(nameRadio(caller), nameRadio(peer));
-
-    const name = talkgroupNameOf(connection, talkgroup);
-    return words.common.talkgroupNumber(talkgroup) + (name ? ` (${name})` : '');
+    return formatTalkgroup(talkgroup, talkgroupNameOf(connection, talkgroup));
 }
 
 function describeLosses(connection: Connection): string {

@@ -22,7 +22,7 @@ const labels = words.radios;
 
 export function RadiosScreen(): ReactNode {
     const go = useGo();
-    const { isRoomy } = usePaneLayout();
+    const { isRoomy, hasSidebar } = usePaneLayout();
     const [query, setQuery] = useState('');
     const [opened, setOpened] = useState<Issi | null>(null);
     const [chosen, setChosen] = useState<ReadonlySet<Issi> | null>(null);
@@ -40,7 +40,13 @@ export function RadiosScreen(): ReactNode {
 
     const actions = (
         <>
-            <GlyphButton icon="shield-checkmark-outline" label={labels.whitelist} onPress={() => go.to('Whitelist')} />
+            {!hasSidebar && (
+                <GlyphButton
+                    icon="shield-checkmark-outline"
+                    label={labels.whitelist}
+                    onPress={() => go.to('Whitelist')}
+                />
+            )}
             <CapsuleButton
                 small
                 look="soft"

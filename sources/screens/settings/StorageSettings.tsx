@@ -12,9 +12,9 @@ import { formatReading } from '@/text/format';
 
 const labels = words.settings.storage;
 
-function formatSize(bytes: number | undefined): string {
-    if (bytes !== undefined && bytes >= 1e6) return formatReading(bytes / 1e6, 1, labels.megabytes);
-    return formatReading(bytes && bytes / 1e3, 0, labels.kilobytes);
+function formatSize(bytes: number): string {
+    if (bytes >= 1e6) return formatReading(bytes / 1e6, 1, labels.megabytes);
+    return formatReading(bytes / 1e3, 0, labels.kilobytes);
 }
 
 export function StorageSettings(): ReactNode {
@@ -33,7 +33,11 @@ export function StorageSettings(): ReactNode {
 
     return (
         <PanelSection title={labels.title}>
-            <PanelRow title={labels.usedBy(station)} icon="server-outline" value={formatSize(used.data)} mono />
+            <PanelRow
+                title={labels.usedBy(station)}
+                icon="server-outline"
+                value={used.data === undefined ? words.common.unknown : labels.roughly(formatSize(used.data))}
+            />
             <PanelRow title={labels.clear} icon="trash-outline" effect="destroys" onPress={clear.run} />
         </PanelSection>
     );

@@ -1,14 +1,10 @@
-import { useRadioName } from '@/hooks/useRadioName';
-import { useTalkgroupName } from '@/hooks/useTalkgroupName';
+import { useCalledParty } from '@/hooks/useCalledParty';
 import { STATION_ISSI } from '@/station/model/traffic';
 import { words } from '@/text';
 
 /** "TG 91 Worldwide", "2620001 DL0ALFA" or "Station". */
 export function useDestinationLabel({ to, toGroup }: { to: number | null; toGroup: boolean }): string {
     const isStation = to === STATION_ISSI && !toGroup;
-    const radioName = useRadioName(toGroup || isStation ? null : to);
-    const talkgroupName = useTalkgroupName(toGroup ? to : null);
-    if (to === null) return words.common.unknown;
-    if (isStation) return words.traffic.station;
-    return `${toGroup ? words.common.talkgroupNumber(to) : to} ${radioName ?? talkgroupName ?? ''}`.trim();
+    const party = useCalledParty({ talkgroup: toGroup ? to : null, peer: toGroup || isStation ? null : to });
+    return isStation ? words.traffic.station : party;
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
-import { AppText } from '@/components/AppText';
 import { BlankSlate } from '@/components/BlankSlate';
 import { Column } from '@/components/Flex';
 import { PageList } from '@/components/PageList';
 import { PageBar, PageScroll } from '@/components/PageScroll';
+import { SectionHeading } from '@/components/SectionHeading';
 import { SplitPane } from '@/components/SplitPane';
 import { usePaneLayout } from '@/components/usePaneLayout';
 import { ScreenFrame } from '@/screens/frame/ScreenFrame';
@@ -12,7 +11,6 @@ import { QueryView } from '@/screens/shared/QueryView';
 import type { Issi } from '@/station/model/identity';
 import type { Whitelist } from '@/station/model/whitelist';
 import { words } from '@/text';
-import { space } from '@/theme/metrics';
 import { AddPanel } from './AddPanel';
 import { EnforcementPanel } from './EnforcementPanel';
 import { EntryRow } from './EntryRow';
@@ -25,19 +23,17 @@ function WhitelistPanes({ whitelist }: { whitelist: Whitelist }): ReactNode {
     const { isRoomy } = usePaneLayout();
     const { entries } = whitelist;
     const controls = (
-        <Column gap="lg">
+        <Column gap="xl">
             <EnforcementPanel whitelist={whitelist} />
             <AddPanel listed={entries} />
         </Column>
     );
     const header = (
         <PageBar>
-            {!isRoomy && controls}
-            {entries.length > 0 && (
-                <AppText role="heading" aria-level={2} variant="section" ink="secondary" style={styles.count(isRoomy)}>
-                    {labels.listed(entries.length)}
-                </AppText>
-            )}
+            <Column gap="xl">
+                {!isRoomy && controls}
+                {entries.length > 0 && <SectionHeading title={labels.listed(entries.length)} />}
+            </Column>
         </PageBar>
     );
 
@@ -67,7 +63,3 @@ export function WhitelistScreen(): ReactNode {
         </ScreenFrame>
     );
 }
-
-const styles = StyleSheet.create({
-    count: (isFirst: boolean) => ({ paddingHorizontal: space.lg, paddingTop: isFirst ? 0 : space.md }),
-});

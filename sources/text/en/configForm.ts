@@ -15,8 +15,12 @@ const TABLE_TITLES = new Map([
     ['dashboard', 'Web access'],
     ['brew', 'BREW link'],
     ['health', 'Health monitor'],
-    ['geoalarm', 'Geo alarm'],
-    ['wx_service', 'Weather service'],
+    ['telegram_alerts', 'Bot alerts'],
+    ['dapnet', 'Paging'],
+    ['geoalarm', 'Geo alarms'],
+    ['wx_service', 'Weather'],
+    ['snom_notify', 'Desk phones'],
+    ['asterisk', 'SIP'],
     ['command', 'Remote control'],
 ]);
 

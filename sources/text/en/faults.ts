@@ -25,7 +25,8 @@ export const faults = {
         silent: (): string => 'The station has stopped sending events.',
         tooLarge: (): string =>
             'The station sent more in one piece than Tetrode accepts (4 MB an event, 8 MB a reply).',
-        tooManyRadios: (): string => 'The station reports more than 10,000 radios, which is more than Tetrode shows.',
+        tooManyRadios: (): string =>
+            'The station reports more than Tetrode shows (10,000 radios, or 1,000 calls or emergencies at once).',
     },
     storage: {
         damaged: 'A damaged record on this device was set aside. Everything else is intact.',

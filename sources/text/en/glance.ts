@@ -45,7 +45,7 @@ export const glance = {
             stopped: 'The system stopped it. It starts again when you next open Tetrode.',
         },
         unheard: 'Notifications are off, so nothing can alert you.',
-        wifiOnly: { title: 'Only on Wi-Fi', subtitle: 'FlowStation streams about 100 MB an hour.' },
+        wifiOnly: { title: 'Only on Wi-Fi', subtitle: 'A FlowStation sends about 100 MB an hour.' },
         battery: {
             title: 'Battery use',
             subtitle: 'Set it to Unrestricted, or battery saving can cut the link.',
@@ -61,7 +61,7 @@ export const glance = {
         stop: 'Stop',
         offer: {
             title: 'Get alerts with the screen off',
-            body: 'Tetrode can stay connected in the background. FlowStation streams about 100 MB an hour, so by default it does this only on Wi-Fi.',
+            body: 'Tetrode can stay connected in the background. That can take about 100 MB an hour, so by default it does this only on Wi-Fi.',
             accept: 'Keep watching',
             decline: 'No thanks',
         },

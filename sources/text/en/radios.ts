@@ -89,6 +89,12 @@ export const radios = {
         skipped: { add: 'Skipped: already has it', remove: 'Skipped: does not have it' },
         gone: 'Skipped: no longer registered',
         progress: (done: number, total: number): string => `${done} of ${total}`,
+        confirmStop: {
+            title: 'Stop regrouping?',
+            message: 'Radios that are done keep the change, and the rest do not get it.',
+            action: 'Stop',
+            cancel: 'Keep going',
+        },
         stop: 'Stop',
     },
 };

@@ -5,6 +5,7 @@ export const settings = {
     storage: {
         title: 'Storage',
         usedBy: (station: string): string => `Used by ${station}`,
+        roughly: (size: string): string => `about ${size}`,
         kilobytes: 'kB',
         megabytes: 'MB',
         clear: 'Clear history',

@@ -17,6 +17,7 @@ export const shell = {
     rejectedAdvice: 'Tetrode has stopped trying, and is not watching this station.',
     editStation: 'Edit Station',
     storageProblem: 'Device storage',
+    demo: 'Demo',
     demoStation: 'Demo station',
     demoNotice: 'Demo: a simulated station',
     exitDemo: 'Exit demo',

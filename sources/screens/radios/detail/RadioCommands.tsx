@@ -8,7 +8,7 @@ import { useRadioName } from '@/hooks/useRadioName';
 import { useStationCommand } from '@/hooks/useStationCommand';
 import type { Issi } from '@/station/model/identity';
 import { words } from '@/text';
-import { joinParts } from '@/text/format';
+import { formatRadio } from '@/text/format';
 import { SdsForm } from './SdsForm';
 
 interface RadioCommandsProps {
@@ -23,7 +23,7 @@ export function RadioCommands({ issi, isRegistered, onKicked }: RadioCommandsPro
     const dialogs = useDialogs();
     const { driver } = useConnection();
     const { kickedRadiosReturn } = useCapabilities();
-    const radio = joinParts(useRadioName(issi), issi);
+    const radio = formatRadio(issi, useRadioName(issi));
 
     const kick = useStationCommand(async () => {
         await driver.radios.kick(issi);

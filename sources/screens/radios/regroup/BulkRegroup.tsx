@@ -3,6 +3,7 @@ import { AppText } from '@/components/AppText';
 import { CapsuleButton } from '@/components/CapsuleButton';
 import { Column } from '@/components/Flex';
 import { SegmentStrip } from '@/components/SegmentStrip';
+import { useSheetDraft } from '@/dialogs';
 import { useConnection } from '@/hooks/useConnection';
 import type { Issi } from '@/station/model/identity';
 import { regroupMany, type RegroupOrder, type RegroupResult } from '@/station/regroupMany';
@@ -20,6 +21,7 @@ export function BulkRegroup({ issis, onDone }: { issis: readonly Issi[]; onDone(
     const [results, setResults] = useState<readonly RegroupResult[]>([]);
     const [running, setRunning] = useState<AbortController | null>(null);
 
+    useSheetDraft(running !== null, labels.confirmStop);
     useEffect(() => () => running?.abort(), [running]);
 
     async function start(started: RegroupOrder): Promise<void> {

@@ -9,7 +9,7 @@ import { useRadioName } from '@/hooks/useRadioName';
 import type { RegroupProgress } from '@/station/model/radio';
 import type { RegroupOrder, RegroupResult } from '@/station/regroupMany';
 import { words } from '@/text';
-import { joinParts } from '@/text/format';
+import { formatRadio } from '@/text/format';
 import { STAGE_LOOKS } from './TalkgroupRow';
 
 const { bulk, regroup } = words.radios;
@@ -43,7 +43,7 @@ export const RegroupResultLine = memo(function RegroupResultLine({
 
     return (
         <Row role="listitem" justify="space-between" align="flex-start">
-            <AppText variant="monoDetail">{joinParts(result.issi, name)}</AppText>
+            <AppText variant="monoDetail">{formatRadio(result.issi, name)}</AppText>
             <AppText variant="detail" ink={ink} align="right">
                 {text}
             </AppText>

@@ -5,6 +5,7 @@ import { CapsuleButton } from '@/components/CapsuleButton';
 import { ChoiceChip } from '@/components/ChoiceChip';
 import { Row } from '@/components/Flex';
 import { FormField } from '@/components/FormField';
+import { useSheetDraft } from '@/dialogs';
 import { useCapabilities } from '@/hooks/useCapabilities';
 import { useConnection } from '@/hooks/useConnection';
 import { useStationCommand } from '@/hooks/useStationCommand';
@@ -12,7 +13,7 @@ import { talkgroupNameOf, type StationCore } from '@/station/core';
 import { ascendingSet } from '@/station/link/decoding';
 import { parseIdentity, type Gssi } from '@/station/model/identity';
 import { words } from '@/text';
-import { joinParts } from '@/text/format';
+import { formatTalkgroup } from '@/text/format';
 import { talkgroupSchema, type TalkgroupEntry } from './talkgroupFields';
 
 const MAX_OFFERED = 40;
@@ -42,12 +43,13 @@ export function TalkgroupForm({ action, held = [], withName, submit }: Talkgroup
             .filter((id) => !held.includes(id))
             .slice(0, MAX_OFFERED),
     );
-    const { control, handleSubmit, setValue } = useForm({
+    const { control, formState, handleSubmit, setValue } = useForm({
         resolver: zodResolver(talkgroupSchema(held, useCapabilities())),
         defaultValues: { talkgroup: '', name: '' },
     });
     const typed = parseIdentity(useWatch({ control, name: 'talkgroup' }));
     const command = useStationCommand(submit);
+    useSheetDraft(formState.isDirty);
 
     return (
         <>
@@ -56,7 +58,7 @@ export function TalkgroupForm({ action, held = [], withName, submit }: Talkgroup
                     {offered.map((id) => (
                         <ChoiceChip
                             key={id}
-                            label={joinParts(id, talkgroupNameOf(connection, id))}
+                            label={formatTalkgroup(id, talkgroupNameOf(connection, id))}
                             chosen={id === typed}
                             onPress={() => setValue('talkgroup', String(id), { shouldValidate: true })}
                         />

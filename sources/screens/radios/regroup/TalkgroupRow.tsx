@@ -11,7 +11,7 @@ import { useRename } from '@/screens/radios/detail/useRename';
 import type { Gssi } from '@/station/model/identity';
 import type { Radio, RegroupProgress } from '@/station/model/radio';
 import { words } from '@/text';
-import { joinParts } from '@/text/format';
+import { formatTalkgroup, joinParts } from '@/text/format';
 import type { Tone } from '@/theme/palettes';
 
 export const STAGE_LOOKS: Record<RegroupProgress['stage'], { icon: GlyphName; tone: Tone }> = {
@@ -47,7 +47,7 @@ export function TalkgroupRow({ radio, talkgroup, progress }: TalkgroupRowProps):
 
     return (
         <PanelRow
-            title={joinParts(words.common.talkgroupNumber(talkgroup), name)}
+            title={formatTalkgroup(talkgroup, name)}
             subtitle={joinParts(!isHeld && labels.removed, progress && labels.stages[progress.stage])}
             icon="people-outline"
             {...(progress && STAGE_LOOKS[progress.stage])}

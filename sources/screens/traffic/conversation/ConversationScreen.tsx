@@ -6,7 +6,7 @@ import { useRadioName } from '@/hooks/useRadioName';
 import { ScreenFrame } from '@/screens/frame/ScreenFrame';
 import { parseIdentity } from '@/station/model/identity';
 import { words } from '@/text';
-import { joinParts } from '@/text/format';
+import { formatRadio } from '@/text/format';
 import { Conversation } from './Conversation';
 
 export function ConversationScreen(params: { issi: string }): ReactNode {
@@ -34,7 +34,7 @@ export function ConversationScreen(params: { issi: string }): ReactNode {
         />
     );
     return (
-        <ScreenFrame title={joinParts(issi, name)} actions={openRadio}>
+        <ScreenFrame title={formatRadio(issi, name)} actions={openRadio}>
             <Conversation issi={issi} />
         </ScreenFrame>
     );
