@@ -9,6 +9,8 @@ const schema = z.object({
     older: z.string().nullable(),
     /** The station's logs must not bring back what happened before this. */
     clearedAt: z.number().nullable(),
+    /** The same moment by the dates in the message log, which can be days behind. */
+    messagesClearedAt: z.number().optional(),
 });
 
 /** Where the device stands in the station's logs. Each moves only after the entries that it covers are saved. */

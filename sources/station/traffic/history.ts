@@ -16,6 +16,7 @@ interface HistorySetup<Entry> {
     schema: z.ZodType<Entry>;
     capacity: number;
     bookmarks: Bookmarks;
+    clearedMark: 'clearedAt' | 'messagesClearedAt';
     /** What a later report of the same entry adds to the kept one. */
     news(kept: Entry, later: Entry): Partial<Entry>;
 }
@@ -38,7 +39,7 @@ function patched<Entry>(entry: Entry, patch: Partial<Entry>): Entry {
 
 export function keepHistory<Entry extends Occurrence>(
     { batch, driver, lifetime }: StationCore,
-    { records, schema, capacity, bookmarks, news }: HistorySetup<Entry>,
+    { records, schema, capacity, bookmarks, clearedMark, news }: HistorySetup<Entry>,
 ): History<Entry> {
     const files = openChunkFiles<Entry>(records, { version: 1, schema: schema.array() }, lifetime);
     const archive = openArchive(files, capacity, batch);
@@ -69,7 +70,7 @@ export function keepHistory<Entry extends Occurrence>(
             const logged = twins.get(kept);
             return logged ? confirmed(kept, logged) : kept;
         });
-        const added = missing.filter(({ at }) => at > (bookmarks.getState().clearedAt ?? -Infinity));
+        const added = missing.filter(({ at }) => at > (bookmarks.getState()[clearedMark] ?? -Infinity));
         archive[end](added);
         for (const { id } of added) justDated.add(id);
         release();

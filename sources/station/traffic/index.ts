@@ -1,6 +1,6 @@
 import type { StationCore } from '@/station/core';
-import type { Issi } from '@/station/model/identity';
-import type { Heard } from '@/station/model/traffic';
+import type { Instant, Issi } from '@/station/model/identity';
+import type { Heard, MessageControl } from '@/station/model/traffic';
 import type { Readable } from '@/storage/readable';
 import type { Archive } from './archive';
 import { keepBookmarks } from './bookmarks';
@@ -27,6 +27,13 @@ export interface Traffic extends MessageSync, Pick<Mailbox, 'unread' | 'markRead
 }
 
 const KEPT_HEARD = 10_000;
+/** Two readings of one entry's time can differ by this much. */
+const DATING_ERROR_MS = 60_000;
+
+async function endOfMessageLog(station: MessageControl): Promise<Instant> {
+    const page = await station.page().catch(() => null);
+    return page ? Math.min((page.messages[0]?.at ?? 0) + DATING_ERROR_MS, Date.now()) : Date.now();
+}
 
 export function keepTraffic(core: StationCore): Traffic {
     const { events } = core.driver;
@@ -39,6 +46,7 @@ export function keepTraffic(core: StationCore): Traffic {
         schema: keptHeard,
         capacity: KEPT_HEARD,
         bookmarks,
+        clearedMark: 'clearedAt',
         news: (kept, later) => ({ durationS: later.durationS ?? kept.durationS }),
     });
 
@@ -56,10 +64,11 @@ export function keepTraffic(core: StationCore): Traffic {
         log: followSystemLog(events, core.batch),
         drafts: new Map(),
         async clear() {
+            const messagesClearedAt = await endOfMessageLog(core.driver.messages);
             const clearedAt = Date.now();
             // The entries go first, because a full disk has no room for the bookmark until then.
             await Promise.all([texts.clear(), reports.clear(), heard.clear()]);
-            await bookmarks.update((marks) => ({ ...marks, clearedAt, older: null }));
+            await bookmarks.update((marks) => ({ ...marks, clearedAt, messagesClearedAt, older: null }));
         },
     };
 }

@@ -39,7 +39,7 @@ function toKept(message: Message, isNews: boolean): KeptMessage {
 }
 
 export function keepMailbox(core: StationCore, records: Records, bookmarks: Bookmarks): Mailbox {
-    const shared = { schema: keptMessage, bookmarks, news };
+    const shared = { schema: keptMessage, bookmarks, clearedMark: 'messagesClearedAt' as const, news };
     const texts = keepHistory(core, { ...shared, records: records.folder('texts'), capacity: KEPT_TEXTS });
     const reports = keepHistory(core, { ...shared, records: records.folder('reports'), capacity: KEPT_REPORTS });
     const unread = createStore(() => 0);

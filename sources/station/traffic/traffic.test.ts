@@ -197,6 +197,15 @@ test('pages back through a station that pages, and keeps those pages', async () 
 });
 
 describe('FlowStation’s zoneless times', () => {
+    test('cost no message after a clear when the station’s date is days behind', async () => {
+        const app = await openApp('flowstation', { utcOffsetMinutes: -3 * 24 * 60 });
+        say(app, 'old');
+        await pass(120_000);
+        await settled(trafficOf(app).clear());
+        await whileAway(app, () => say(app, 'new'));
+        expect(await textsOf(app)).toEqual(['new']);
+    });
+
     const HOUR_MS = 3_600_000;
     const skip = (ms) => vi.setSystemTime(Date.now() + ms);
 
