@@ -12,12 +12,20 @@ const shared = {
     ],
 };
 
-// Tests that need React Native run once under each phone's preset. Plain TypeScript runs under Vitest.
+const SAME_ON_BOTH_PHONES = ['renderCounts', 'garbled', 'instruments'];
+
+// Tests that need React Native run here, under each phone's preset. Plain TypeScript runs under Vitest.
 module.exports = {
     testTimeout: 120_000,
-    projects: ['ios', 'android'].map((platform) => ({
-        ...shared,
-        displayName: platform,
-        preset: `jest-expo/${platform}`,
-    })),
+    // Most of a first run is Babel, and several workers would each transform the same files.
+    maxWorkers: 1,
+    projects: [
+        { ...shared, displayName: 'ios', preset: 'jest-expo/ios' },
+        {
+            ...shared,
+            displayName: 'android',
+            preset: 'jest-expo/android',
+            testPathIgnorePatterns: SAME_ON_BOTH_PHONES.map((name) => `/${name}.test`),
+        },
+    ],
 };

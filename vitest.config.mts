@@ -6,8 +6,9 @@ export default defineConfig({
     resolve: { alias: { '@': fileURLToPath(new URL('./sources', import.meta.url)) } },
     test: {
         include: ['{sources,dev,test}/**/*.test.ts'],
-        setupFiles: ['test/support/setup.ts'],
+        setupFiles: ['test/support/setup.ts', 'test/support/freshModules.ts'],
         testTimeout: 60_000,
         pool: 'threads',
+        isolate: false,
     },
 });

@@ -5,7 +5,7 @@ import type { FlowServer } from './flowServer';
 const FIRST_CALL_NUMBER = 4;
 const LAST_CALL_NUMBER = 16_383;
 
-export function lastHeardOf(call: Call): { activity: string; dest: number | null; issi: number | null } {
+function lastHeardOf(call: Call): { activity: string; dest: number | null; issi: number | null } {
     const issi = call.speaker ?? call.caller;
     return {
         activity: `call_${call.kind}`,
