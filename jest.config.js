@@ -12,7 +12,7 @@ const shared = {
     ],
 };
 
-const SAME_ON_BOTH_PHONES = ['renderCounts', 'garbled', 'instruments'];
+const SAME_ON_BOTH_PHONES = ['renderCounts', 'PageList', 'garbled', 'instruments'];
 
 // Tests that need React Native run here, under each phone's preset. Plain TypeScript runs under Vitest.
 module.exports = {

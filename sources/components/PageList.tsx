@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { radius, size, space } from '@/theme/metrics';
+import { ListCell } from './ListCell';
 import { useHeldWhileTouched } from './useHeldWhileTouched';
 
 interface PageListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'keyExtractor'> {
@@ -33,6 +34,7 @@ export function PageList<Item>({ items: latestItems, keyOf, renderRow, ...props 
             data={items}
             keyExtractor={keyOf}
             renderItem={renderItem}
+            CellRendererComponent={ListCell}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}
