@@ -1,4 +1,4 @@
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
@@ -15,6 +15,11 @@ interface PageScrollProps extends PageProps {
     revealEnd?: object | null;
 }
 
+/** Keeps the focused field above the keyboard. A list with a field in its header scrolls in this too. */
+export function FieldScroller(props: ComponentProps<typeof KeyboardAwareScrollView>): ReactNode {
+    return <KeyboardAwareScrollView bottomOffset={KEYBOARD_GAP} {...props} />;
+}
+
 /** A screen's scrolling body: a centred column of sections that stays clear of the keyboard. */
 export function PageScroll({ children, wide = false, revealEnd }: PageScrollProps): ReactNode {
     const scroller = useRef<KeyboardAwareScrollViewRef>(null);
@@ -23,15 +28,14 @@ export function PageScroll({ children, wide = false, revealEnd }: PageScrollProp
     }, [revealEnd]);
 
     return (
-        <KeyboardAwareScrollView
+        <FieldScroller
             ref={scroller}
             tabIndex={0}
-            bottomOffset={KEYBOARD_GAP}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={FILL_HEIGHT}
         >
             <View style={[styles.column(wide), styles.body]}>{children}</View>
-        </KeyboardAwareScrollView>
+        </FieldScroller>
     );
 }
 

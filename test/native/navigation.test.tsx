@@ -43,6 +43,17 @@ test('a half-typed SDS steps aside for an emergency, and returns after it', asyn
     expect(screen.getByDisplayValue('Meet at the mast')).toBeTruthy();
 });
 
+if (Platform.OS === 'ios') {
+    test('a station on the local network that cannot be reached brings up the permission’s instructions', async () => {
+        const { simulator } = await renderApp({ kind: 'token', station: { host: 'tetra.local' } });
+        expect(screen.queryByText(/switch on Local Network/)).toBeNull();
+
+        simulator.power.halt();
+        await pass(3000);
+        expect(screen.getByText(/switch on Local Network/)).toBeTruthy();
+    });
+}
+
 if (Platform.OS === 'android') {
     test('the back button closes a sheet and leaves the screen', async () => {
         const listen = jest.spyOn(BackHandler, 'addEventListener');

@@ -3,7 +3,7 @@ import { BlankSlate } from '@/components/BlankSlate';
 import { FilterBox } from '@/components/FilterBox';
 import { Column } from '@/components/Flex';
 import { PageList } from '@/components/PageList';
-import { PageBar } from '@/components/PageScroll';
+import { FieldScroller, PageBar } from '@/components/PageScroll';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useConnection } from '@/hooks/useConnection';
 import { useLive } from '@/hooks/useLive';
@@ -55,6 +55,7 @@ export function HistoryList({ children }: PropsWithChildren): ReactNode {
             keyOf={keyOf}
             renderRow={renderRow}
             ListHeaderComponent={header}
+            renderScrollComponent={FieldScroller}
             ListEmptyComponent={blank}
         />
     );

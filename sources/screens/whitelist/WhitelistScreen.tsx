@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { BlankSlate } from '@/components/BlankSlate';
 import { Column } from '@/components/Flex';
 import { PageList } from '@/components/PageList';
-import { PageBar, PageScroll } from '@/components/PageScroll';
+import { FieldScroller, PageBar, PageScroll } from '@/components/PageScroll';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SplitPane } from '@/components/SplitPane';
 import { usePaneLayout } from '@/components/usePaneLayout';
@@ -45,6 +45,7 @@ function WhitelistPanes({ whitelist }: { whitelist: Whitelist }): ReactNode {
                     keyOf={String}
                     renderRow={renderRow}
                     ListHeaderComponent={header}
+                    renderScrollComponent={FieldScroller}
                     ListEmptyComponent={
                         <BlankSlate icon="shield-outline" title={labels.emptyTitle} body={labels.emptyBody} />
                     }
