@@ -10,7 +10,7 @@ import { useDialogs } from '@/dialogs';
 import { ScreenFrame } from '@/screens/frame/ScreenFrame';
 import { words } from '@/text';
 import { AttentionList } from './AttentionList';
-import { HistoryList } from './HistoryList';
+import { PastIncidents } from './PastIncidents';
 
 /** However the screen was opened, nothing covers it. What was being typed returns when it is left. */
 function useClearView(): void {
@@ -36,9 +36,9 @@ export function EmergenciesScreen(): ReactNode {
     return (
         <ScreenFrame wide={isRoomy}>
             {isRoomy ? (
-                <SplitPane list={<PageScroll>{attention}</PageScroll>} detail={<HistoryList />} />
+                <SplitPane list={<PageScroll>{attention}</PageScroll>} detail={<PastIncidents />} />
             ) : (
-                <HistoryList>{attention}</HistoryList>
+                <PastIncidents>{attention}</PastIncidents>
             )}
         </ScreenFrame>
     );

@@ -7,7 +7,7 @@ import { ToneTag } from '@/components/ToneTag';
 import type { GeoEvent } from '@/station/model/integrations';
 import { words } from '@/text';
 import { formatCoordinates, formatMoment, joinParts } from '@/text/format';
-import { HistoryList } from './HistoryList';
+import { StationKeptList } from './StationKeptList';
 import { useIntegration } from './queries';
 import { TOPIC_ICONS } from './topics';
 
@@ -38,5 +38,5 @@ function renderEvent(event: GeoEvent): ReactNode {
 export function GeoEvents(): ReactNode {
     const query = useIntegration('geoalarm');
     const empty = <BlankSlate icon={TOPIC_ICONS.geoalarm} title={labels.empty} body={labels.emptyBody} />;
-    return <HistoryList query={query} entries={query.data?.events} renderEntry={renderEvent} empty={empty} />;
+    return <StationKeptList query={query} entries={query.data?.events} renderEntry={renderEvent} empty={empty} />;
 }

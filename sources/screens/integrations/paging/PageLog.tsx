@@ -9,7 +9,7 @@ import { useStationQuery } from '@/hooks/useStationQuery';
 import type { Page } from '@/station/model/integrations';
 import { words } from '@/text';
 import { formatMoment, joinParts } from '@/text/format';
-import { HistoryList } from '../HistoryList';
+import { StationKeptList } from '../StationKeptList';
 import { POLL_MS } from '../queries';
 import { TOPIC_ICONS } from '../topics';
 
@@ -44,7 +44,7 @@ export function PageLog(): ReactNode {
     });
 
     return (
-        <HistoryList
+        <StationKeptList
             query={query}
             entries={query.data}
             renderEntry={renderPage}

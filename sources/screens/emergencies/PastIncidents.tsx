@@ -17,7 +17,7 @@ const keyOf = ({ id }: Incident): string => id;
 const renderRow = (incident: Incident): ReactNode => <PastIncidentRow incident={incident} />;
 
 /** The past incidents and their search. The children scroll above them. */
-export function HistoryList({ children }: PropsWithChildren): ReactNode {
+export function PastIncidents({ children }: PropsWithChildren): ReactNode {
     const connection = useConnection();
     const history = useLive(connection.incidents.history);
     const [query, setQuery] = useState('');

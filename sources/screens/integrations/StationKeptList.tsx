@@ -5,7 +5,7 @@ import { PageBar, PageScroll } from '@/components/PageScroll';
 import { LiveValues } from '@/screens/shared/LiveValues';
 import { QueryView } from '@/screens/shared/QueryView';
 
-interface HistoryListProps<Entry> {
+interface StationKeptListProps<Entry> {
     query: UseQueryResult<unknown>;
     /** Newest first. */
     entries: readonly Entry[] | undefined;
@@ -22,7 +22,13 @@ interface Numbered<Entry> {
 const keyOf = ({ key }: Numbered<unknown>): string => key;
 
 /** A list that the station keeps. Its entries have no ids, so they are counted from the oldest. */
-export function HistoryList<Entry>({ query, entries, renderEntry, empty, footer }: HistoryListProps<Entry>): ReactNode {
+export function StationKeptList<Entry>({
+    query,
+    entries,
+    renderEntry,
+    empty,
+    footer,
+}: StationKeptListProps<Entry>): ReactNode {
     const items = useMemo(() => entries?.map((entry, at) => ({ entry, key: String(entries.length - at) })), [entries]);
     const renderRow = useCallback(({ entry }: Numbered<Entry>) => renderEntry(entry), [renderEntry]);
 
