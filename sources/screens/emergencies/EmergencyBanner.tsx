@@ -1,12 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import { noop } from 'es-toolkit';
+import { Activity, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { headlineOf } from '@/alerts/incidentWords';
-import { AppText } from '@/components/AppText';
-import { CapsuleButton } from '@/components/CapsuleButton';
-import { Column } from '@/components/Flex';
-import { Glyph } from '@/components/Glyph';
-import { Tappable } from '@/components/Tappable';
+import { CountBubble } from '@/components/CountBubble';
 import { useDialogs } from '@/dialogs';
 import { useConnection } from '@/hooks/useConnection';
 import { useGo } from '@/hooks/useGo';
@@ -15,11 +11,21 @@ import { useRadioName } from '@/hooks/useRadioName';
 import { isActive, type Incident } from '@/station/emergencies/incident';
 import { words } from '@/text';
 import { formatMoment, joinParts } from '@/text/format';
-import { space } from '@/theme/metrics';
+import { AlarmBar } from './AlarmBar';
 import { useIncidentState } from './useIncidentState';
 
 const labels = words.emergencies;
 const OTHERS_NAMED = 2;
+
+/** Drawn once, unseen, while the app is idle, so that the first real alarm finds its code and styles ready. */
+const REHEARSAL = (
+    <Activity mode="hidden">
+        <View aria-hidden>
+            <AlarmBar isAlarming title="" detail="" onOpen={noop} onDismiss={noop} />
+            <CountBubble count={1} />
+        </View>
+    </Activity>
+);
 
 function Banner({ incident, others }: { incident: Incident; others: Incident[] }): ReactNode {
     const { incidents, isDemo } = useConnection();
@@ -33,8 +39,6 @@ function Banner({ incident, others }: { incident: Incident; others: Incident[] }
         useRadioName(incident.issi),
         others.length > 0 ? labels.also(named, others.length - named.length) : formatMoment(incident.at),
     );
-    const isAlarming = isActive(incident);
-    const ink = isAlarming ? 'onStrong' : 'text';
 
     useEffect(() => AccessibilityInfo.announceForAccessibility(title), [incident.id, title]);
 
@@ -44,44 +48,22 @@ function Banner({ incident, others }: { incident: Incident; others: Incident[] }
     }
 
     return (
-        <View role="alert" style={styles.banner(isAlarming)}>
-            <Tappable onPress={open} style={styles.summary}>
-                <Glyph name="warning" size={24} ink={isAlarming ? ink : 'warning'} />
-                <Column grow>
-                    <AppText variant="bodyStrong" ink={ink} numberOfLines={2}>
-                        {title}
-                    </AppText>
-                    <AppText variant="detail" ink={ink} numberOfLines={2}>
-                        {detail}
-                    </AppText>
-                </Column>
-                {isAlarming && <Glyph name="chevron-forward" ink={ink} />}
-            </Tappable>
-            {!isAlarming && (
-                <CapsuleButton
-                    small
-                    look="card"
-                    label={words.common.dismiss}
-                    onPress={() => incidents.dismiss(incident.id)}
-                />
-            )}
-        </View>
+        <AlarmBar
+            title={title}
+            detail={detail}
+            isAlarming={isActive(incident)}
+            onOpen={open}
+            onDismiss={() => incidents.dismiss(incident.id)}
+        />
     );
 }
 
 export function EmergencyBanner(): ReactNode {
     const [first, ...others] = useLive(useConnection().incidents.attention);
-    return first ? <Banner incident={first} others={others} /> : null;
+    return (
+        <>
+            {REHEARSAL}
+            {first && <Banner incident={first} others={others} />}
+        </>
+    );
 }
-
-const styles = StyleSheet.create((theme) => ({
-    banner: (isAlarming: boolean) => ({
-        flexDirection: 'row',
-        gap: space.sm,
-        paddingHorizontal: space.lg,
-        borderBottomWidth: 2,
-        borderColor: isAlarming ? theme.colors.alarm : theme.tones.warning.solid,
-        backgroundColor: isAlarming ? theme.colors.alarm : theme.tones.warning.fill,
-    }),
-    summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
-}));

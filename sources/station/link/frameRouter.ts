@@ -28,6 +28,9 @@ export interface FrameRouter<Schemas extends FrameSchemas> extends Frames<Schema
     decode(text: string): DecodedFrame | null;
 }
 
+/** zod would compile a schema at its first use, which for an emergency is the worst moment. */
+const UNCOMPILED = { jitless: true };
+
 export function createFrameRouter<Schemas extends FrameSchemas>(format: FrameFormat<Schemas>): FrameRouter<Schemas> {
     const listeners = createListeners<{ [Type in keyof Schemas]: z.output<Schemas[Type]> }>();
     const bulkyMark = `"type":"${format.bulkyType}"`;
@@ -42,7 +45,8 @@ export function createFrameRouter<Schemas extends FrameSchemas>(format: FrameFor
             const type = frame?.type;
             if (!frame || typeof type !== 'string' || !listeners.has(type)) return null;
 
-            const parsed = format.schemas[type]?.safeParse(format.payloadField ? frame[format.payloadField] : frame);
+            const payload = format.payloadField ? frame[format.payloadField] : frame;
+            const parsed = format.schemas[type]?.safeParse(payload, UNCOMPILED);
             if (!parsed?.success) return null;
             return { type, deliver: () => listeners.tell(type, parsed.data as z.output<Schemas[string]>) };
         },

@@ -1,4 +1,4 @@
-export const BATCH_MS = 250;
+const BATCH_MS = 250;
 
 /** Asks for a store to be published on the next beat. One beat serves every store, so they cost one render. */
 export type Batcher = (publish: () => void) => void;
