@@ -44,14 +44,12 @@ export function serveWifi({ route, simulator }: FlowServer): void {
         })),
     }));
     get('saved', () => ({
-        profiles: wifi
-            .read()
-            .saved.map(({ id, name, connected }) => ({
-                active: connected,
-                conn_type: '802-11-wireless',
-                name,
-                uuid: id,
-            })),
+        profiles: wifi.read().saved.map(({ id, name, connected }) => ({
+            active: connected,
+            conn_type: '802-11-wireless',
+            name,
+            uuid: id,
+        })),
     }));
 
     route('POST /api/wifi/disconnect', () => viaNetworkManager(() => wifi.apply({ action: 'disconnect' })));
