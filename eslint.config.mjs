@@ -116,6 +116,7 @@ export default defineConfig(
                     selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
                     message: 'Take colours from the theme.',
                 },
+                { selector: 'JSXOpeningElement[name.name="Pressable"]', message: 'Use Tappable or PressSurface.' },
                 { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Take words from the text catalogue.' },
             ],
         },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { space } from '@/theme/metrics';
 import type { Tone } from '@/theme/palettes';
@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { CapsuleButton, type CapsuleButtonProps } from './CapsuleButton';
 import type { GlyphName } from './Glyph';
 import { GlyphDisc } from './GlyphDisc';
+import { PlainScrollView } from './plainParts';
 import { Spinner } from './Spinner';
 
 interface BlankSlateProps {
@@ -23,7 +24,7 @@ const FILL_HEIGHT = { flexGrow: 1 };
 /** The empty, loading and error state of a screen. It scrolls where large text outgrows the room. */
 export function BlankSlate({ icon, tone, title, body, action }: BlankSlateProps): ReactNode {
     return (
-        <ScrollView
+        <PlainScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={FILL_HEIGHT}
@@ -40,7 +41,7 @@ export function BlankSlate({ icon, tone, title, body, action }: BlankSlateProps)
                 )}
                 {action && <CapsuleButton {...action} />}
             </View>
-        </ScrollView>
+        </PlainScrollView>
     );
 }
 

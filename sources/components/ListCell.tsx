@@ -1,8 +1,6 @@
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
-import type { View, ViewProps } from 'react-native';
-
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- Unistyles would make a style of every row offset.
-const PlainView: typeof View = require('react-native').View;
+import type { ViewProps } from 'react-native';
+import { PlainView } from './plainParts';
 
 /** FlashList throws on a layout event that arrives after its row has gone, so only the present row gets any. */
 export function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }): ReactNode {
@@ -12,5 +10,6 @@ export function ListCell({ index, onLayout, ...props }: ViewProps & { index: num
         return () => (present.current = undefined);
     }, [onLayout]);
 
+    // Unistyles would make a style of every row's offset.
     return <PlainView {...props} onLayout={(event) => present.current?.(event)} />;
 }

@@ -1,8 +1,9 @@
 import { useEffect, useRef, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 import { size, space } from '@/theme/metrics';
+import { PlainScrollView } from './plainParts';
 
 /** Leaves room under a focused field for its error, and for a bar that rides on the keyboard. */
 const KEYBOARD_GAP = 48 + size.editBar;
@@ -17,6 +18,7 @@ interface PageScrollProps extends PageProps {
 
 /** Keeps the focused field above the keyboard. A list with a field in its header scrolls in this too. */
 export function FieldScroller(props: ComponentProps<typeof KeyboardAwareScrollView>): ReactNode {
+    if (Platform.OS === 'web') return <PlainScrollView {...props} />;
     return <KeyboardAwareScrollView bottomOffset={KEYBOARD_GAP} {...props} />;
 }
 

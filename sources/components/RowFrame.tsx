@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { size, space } from '@/theme/metrics';
+import { PressSurface } from './PressSurface';
 
 export interface RowFrameProps {
     onPress?(): void;
@@ -24,16 +25,16 @@ export function RowFrame({
 }: RowFrameProps): ReactNode {
     if (!onPress) return <View style={styles.row(false, disabled)}>{children}</View>;
     return (
-        <Pressable
+        <PressSurface
             role={checked === undefined ? 'button' : 'checkbox'}
             aria-checked={checked}
             aria-label={spokenLabel}
             disabled={disabled}
             onPress={() => onPress()}
-            style={({ pressed }) => styles.row(pressed || Boolean(selected), disabled)}
+            style={(pressed) => styles.row(pressed || Boolean(selected), disabled)}
         >
             {children}
-        </Pressable>
+        </PressSurface>
     );
 }
 

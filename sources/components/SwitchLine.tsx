@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Platform, Pressable, Switch, View } from 'react-native';
+import { Platform, Switch, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { space } from '@/theme/metrics';
 import { useTone } from './dimming';
 import { PanelRow, type PanelRowProps } from './PanelRow';
+import { PressSurface } from './PressSurface';
 import { Spinner } from './Spinner';
 
 interface SwitchLineProps extends Pick<PanelRowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'busy' | 'disabled'> {
@@ -29,14 +30,14 @@ export function SwitchLine({ value, onChange, busy, disabled, ...row }: SwitchLi
 
     return (
         <View style={styles.line}>
-            <Pressable
+            <PressSurface
                 accessible={false}
                 tabIndex={-1}
                 onPress={() => !locked && onChange(!value)}
                 style={styles.words}
             >
                 <PanelRow {...row} value={busy && <Spinner />} />
-            </Pressable>
+            </PressSurface>
             {control}
         </View>
     );

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { size } from '@/theme/metrics';
+import { PressSurface, type PressSurfaceProps } from './PressSurface';
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TappableProps extends Omit<PressSurfaceProps, 'style' | 'onPress'> {
     onPress(): void;
     style?: StyleProp<ViewStyle>;
 }
@@ -11,11 +12,11 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 /** The base of every control: a role, a thumb-sized target, and a look for pressed and disabled. */
 export function Tappable({ onPress, style, ...props }: TappableProps): ReactNode {
     return (
-        <Pressable
+        <PressSurface
             role="button"
             {...props}
             onPress={() => onPress()}
-            style={({ pressed }) => [styles.target(pressed || Boolean(props.disabled)), style]}
+            style={(pressed) => [styles.target(pressed || Boolean(props.disabled)), style]}
         />
     );
 }

@@ -1,8 +1,9 @@
 import { useContext, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { Platform, Pressable, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
+import { PressSurface } from '@/components/PressSurface';
 import { radius, space } from '@/theme/metrics';
 import { LayerContext } from './layerContext';
 import { useBackButton } from './useBackButton';
@@ -44,7 +45,7 @@ export function Overlay({ label, shape, header, onDismiss, children }: OverlayPr
     return (
         <KeyboardAvoidingView behavior="padding" automaticOffset style={FILL}>
             <View style={styles.stage(isDocked)}>
-                <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.scrim} />
+                <PressSurface accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.scrim} />
                 <Animated.View entering={(isDocked ? FadeInDown : FadeIn).duration(200)} style={FRAMES[shape]}>
                     <View
                         role="dialog"

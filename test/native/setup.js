@@ -15,3 +15,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
         measureItemLayout: box(60),
     };
 });
+
+// Unistyles' own mock leaves this export out.
+require('react-native-unistyles').createUnistylesElement = (component) => component;

@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { CapsuleButton } from '@/components/CapsuleButton';
@@ -37,17 +37,18 @@ export function UpdateLog(): ReactNode {
             )}
             {state === 'failed' && <NoticeStrip tone="danger" title={labels.failed} />}
             {state === 'nothingNew' && <NoticeStrip tone="neutral" title={labels.nothingNew} />}
-            <ScrollView
-                ref={scroller}
-                tabIndex={0}
-                nestedScrollEnabled
-                onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
-                style={styles.window}
-            >
-                <AppText variant="monoCaption" selectable style={styles.output}>
-                    {log.slice(-SHOWN_CHARACTERS).trimEnd() || labels.noOutput}
-                </AppText>
-            </ScrollView>
+            <View style={styles.window}>
+                <ScrollView
+                    ref={scroller}
+                    tabIndex={0}
+                    nestedScrollEnabled
+                    onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+                >
+                    <AppText variant="monoCaption" selectable style={styles.output}>
+                        {log.slice(-SHOWN_CHARACTERS).trimEnd() || labels.noOutput}
+                    </AppText>
+                </ScrollView>
+            </View>
             {state !== 'running' && <CapsuleButton look="soft" label={labels.hideLog} onPress={updates.dismiss} />}
         </PanelSection>
     );
