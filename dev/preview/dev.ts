@@ -1,7 +1,7 @@
 import { retry } from 'es-toolkit';
-import { createProxyServer } from 'http-proxy-3';
 import { startExpo } from './expoCli';
 import { exitWith, launch, portBeside } from './launch';
+import { createProxy } from './proxy';
 
 async function develop(): Promise<void> {
     const port = await portBeside(3000);
@@ -16,7 +16,7 @@ async function develop(): Promise<void> {
     console.log('Starting the bundler. The first page takes about a minute.');
     await retry(() => fetch(`${target}/status`), { retries: 480, delay: 250 });
 
-    const proxy = createProxyServer({ target });
+    const proxy = createProxy({ target });
     await launch({
         request: (incoming, outgoing) => proxy.web(incoming, outgoing, {}, () => outgoing.destroy()),
         upgrade: (incoming, socket, head) => proxy.ws(incoming, socket, head, {}, () => socket.destroy()),

@@ -54,6 +54,16 @@ describe('the relay', () => {
         expect(answered).not.toHaveBeenCalled();
     });
 
+    it('outlives a browser that resets its socket, and hangs up on the station', async () => {
+        const origin = `http://${host}`;
+        const socket = new WebSocket(`ws://${host}${RELAY_PATH}`, orderFor('ws://STATION/ws'), { origin });
+        const [[upgraded]] = await Promise.all([once(socket, 'upgrade'), once(socket, 'message')]);
+        upgraded.socket.resetAndDestroy();
+
+        await expect.poll(() => standIn.audience.size(), { timeout: 20_000 }).toBe(0);
+        expect(await firstMessage(origin)).toContain('"type":"snapshot"');
+    });
+
     it('refuses a socket from another origin', async () => {
         await expect(firstMessage('http://other.test')).rejects.toThrow('403');
     });

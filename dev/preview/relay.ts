@@ -1,7 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
 import { attempt } from 'es-toolkit';
-import { createProxyServer } from 'http-proxy-3';
+import { createProxy } from './proxy';
 import { decodeOrder, FAILURE_HEADER, HIDDEN_HEADERS, HIDDEN_PREFIX, ORDER_HEADER } from './relayProtocol';
 
 export interface Relay {
@@ -15,7 +15,7 @@ const BROWSER_HEADERS = ['cookie', 'origin', 'referer', ORDER_HEADER, SUBPROTOCO
 /** Lets the preview reach a station as a phone does: with its own cookies and headers, and no CORS. */
 export function createRelay(): Relay {
     const options = { changeOrigin: true, ignorePath: true };
-    const proxy = createProxyServer(options);
+    const proxy = createProxy(options);
 
     proxy.on('proxyRes', ({ headers }) => {
         for (const name of HIDDEN_HEADERS) {
@@ -54,7 +54,7 @@ export function createRelay(): Relay {
             const order = takeOrder(incoming, SUBPROTOCOL_HEADER);
             if (!order) return void socket.end('HTTP/1.1 403 Forbidden\r\n\r\n');
             // The browser drops a socket whose subprotocol does not come back.
-            createProxyServer(options)
+            createProxy(options)
                 .on('proxyReqWs', (request) => {
                     request.prependListener('upgrade', ({ headers }) => (headers[SUBPROTOCOL_HEADER] = subprotocol));
                 })
