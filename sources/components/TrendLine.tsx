@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { memo } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 import type { Tone } from '@/theme/palettes';
@@ -36,24 +37,18 @@ export const TrendLine = memo(function TrendLine(props: TrendLineProps) {
     const shades = useUnistyles().theme.tones[useTone(props.tone)];
     const trace = traceOf(props);
     return (
-        <Svg
-            accessible
-            role="img"
-            accessibilityLabel={props.summary}
-            width="100%"
-            height={props.height}
-            viewBox={`0 0 ${SIDE} ${SIDE}`}
-            preserveAspectRatio="none"
-        >
-            <Path d={trace && `${trace}V${SIDE}H0Z`} fill={shades.fill} />
-            <Path
-                d={trace}
-                fill="none"
-                stroke={shades.solid}
-                strokeWidth={2}
-                strokeLinejoin="round"
-                vectorEffect="non-scaling-stroke"
-            />
-        </Svg>
+        <View accessible role="img" aria-label={props.summary}>
+            <Svg width="100%" height={props.height} viewBox={`0 0 ${SIDE} ${SIDE}`} preserveAspectRatio="none">
+                <Path d={trace && `${trace}V${SIDE}H0Z`} fill={shades.fill} />
+                <Path
+                    d={trace}
+                    fill="none"
+                    stroke={shades.solid}
+                    strokeWidth={2}
+                    strokeLinejoin="round"
+                    vectorEffect="non-scaling-stroke"
+                />
+            </Svg>
+        </View>
     );
 });
