@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import type { ViewProps } from 'react-native';
+import { useHeldWhile } from './useHeldWhile';
 
 type TouchHandlers = Pick<ViewProps, 'onTouchStart' | 'onTouchEnd' | 'onTouchCancel'>;
 
 /** Keeps a value as it was while a finger is down, so that a live list does not move a row from under it. */
 export function useHeldWhileTouched<Value>(value: Value): [Value, TouchHandlers] {
-    const [held, setHeld] = useState<Value | null>(null);
-    const release = (): void => setHeld(null);
-    return [held ?? value, { onTouchStart: () => setHeld(value), onTouchEnd: release, onTouchCancel: release }];
+    const [isTouched, setIsTouched] = useState(false);
+    const release = (): void => setIsTouched(false);
+    const handlers = { onTouchStart: () => setIsTouched(true), onTouchEnd: release, onTouchCancel: release };
+    return [useHeldWhile(isTouched, value), handlers];
 }

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { PageList } from '@/components/PageList';
+import { useHeldWhile } from '@/components/useHeldWhile';
 import type { Occurrence } from '@/station/model/traffic';
-import { useHeldWhile } from './useHeldWhile';
 import { useScrolledAway } from './useScrolledAway';
 
 interface HistoryListProps<Entry> {

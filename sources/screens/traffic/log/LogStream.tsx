@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { BlankSlate } from '@/components/BlankSlate';
 import { CapsuleButton } from '@/components/CapsuleButton';
+import { useHeldWhile } from '@/components/useHeldWhile';
 import { useConnection } from '@/hooks/useConnection';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLive } from '@/hooks/useLive';
@@ -12,7 +13,6 @@ import type { SystemLog } from '@/station/traffic/systemLog';
 import { words } from '@/text';
 import { joinParts } from '@/text/format';
 import { space } from '@/theme/metrics';
-import { useHeldWhile } from '../useHeldWhile';
 import { useScrolledAway } from '../useScrolledAway';
 import { LogLines } from './LogLines';
 
