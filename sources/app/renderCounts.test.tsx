@@ -1,15 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Text, View } from 'react-native';
-import { pass, press, renderApp } from '../../test/native/renderApp';
-
-/** Counts the views and texts that are drawn while something happens. */
-async function rendersDuring(happen) {
-    const spies = [View, Text].map((component) => jest.spyOn(component.prototype, 'render'));
-    await happen();
-    const count = spies.reduce((sum, spy) => sum + spy.mock.calls.length, 0);
-    spies.forEach((spy) => spy.mockRestore());
-    return count;
-}
+import { pass, press, renderApp, rendersDuring } from '../../test/native/renderApp';
 
 function flood({ radios, log }, events) {
     for (let index = 0; index < events; index++) {

@@ -1,20 +1,24 @@
 import { act, screen } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
-import { pass, press, renderApp } from './renderApp';
+import { Image, Path } from 'react-native-svg';
+import { pass, press, renderApp, rendersDuring } from './renderApp';
 
-const trace = () => screen.getByTestId('spectrum-trace').props.d;
-const drawn = () => [Text, View].flatMap((type) => screen.UNSAFE_getAllByType(type)).map(({ props }) => props);
+function trace() {
+    const path = screen.UNSAFE_getAllByType(Path).find(({ props }) => props.testID === 'spectrum-trace');
+    return jest.spyOn(path.instance, 'setNativeProps');
+}
 
-test('an RF frame redraws no view or text, and a hidden screen takes no frames', async () => {
+test('an RF frame renders nothing but one strip of the waterfall, and a hidden screen takes no frames', async () => {
     const { simulator, services, runtime } = await renderApp({ kind: 'flowstation' });
     simulator.instruments.streamRf(true);
     await press('RF Monitor');
     await press('Waterfall', 'checkbox');
 
-    const [traceBefore, drawnBefore] = [trace(), new Set(drawn())];
-    await pass(200);
-    expect(trace()).not.toBe(traceBefore);
-    expect(drawn().filter((props) => !drawnBefore.has(props)).length).toBe(0);
+    const drawn = trace();
+    expect(await rendersDuring(() => pass(200), [View, Text, Path, Image])).toBe(1);
+    await pass(800);
+    const paths = drawn.mock.calls.map(([{ d }]) => d).filter((path) => /^M\d+ \d+(L\d+ \d+){279}H/.test(path));
+    expect(new Set(paths).size).toBe(5);
 
     await act(async () => {
         runtime.holdLink();

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Text, View } from 'react-native';
 import { Root } from '@/app/Root';
 import { createRuntime } from '@/runtime';
 import { createFakeServices } from '../fakes/services';
@@ -13,6 +13,15 @@ export const pass = (ms = 300) => act(() => jest.advanceTimersByTimeAsync(ms));
 export async function press(name, role = 'button') {
     fireEvent.press(screen.getByRole(role, { name }));
     await pass();
+}
+
+/** Counts the components of these kinds that are drawn while something happens. */
+export async function rendersDuring(happen, kinds = [View, Text]) {
+    const spies = kinds.map((component) => jest.spyOn(component.prototype, 'render'));
+    await happen();
+    const count = spies.reduce((sum, spy) => sum + spy.mock.calls.length, 0);
+    spies.forEach((spy) => spy.mockRestore());
+    return count;
 }
 
 /** Renders the whole app on fakes. With a `kind`, a stand-in of that kind is saved and open. */

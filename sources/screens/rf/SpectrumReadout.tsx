@@ -31,13 +31,14 @@ function Place({ cursor }: Cursor): ReactNode {
     return joinParts(place, frozenAt !== null && rf.frozenAt(formatMoment(frozenAt, 'seconds')));
 }
 
+function heldPoint({ frame, peaks }: Picture, cursor: number | null): SpectrumPoint | null {
+    return frame && peaks && cursor !== null ? pointAt({ ...frame, binsDbfs: peaks }, cursor) : null;
+}
+
 function Level({ cursor }: Cursor): ReactNode {
-    return usePicture((picture) => {
-        const { frame, peaks } = picture;
-        const held = frame && peaks && cursor !== null && pointAt({ ...frame, binsDbfs: peaks }, cursor);
-        const level = formatReading(chosenPoint(picture, cursor)?.dbfs, 1, units.dbfs);
-        return joinParts(level, held && rf.spectrum.held(formatReading(held.dbfs, 1)));
-    });
+    const level = usePicture((picture) => chosenPoint(picture, cursor)?.dbfs);
+    const held = usePicture((picture) => heldPoint(picture, cursor)?.dbfs ?? null);
+    return joinParts(formatReading(level, 1, units.dbfs), held !== null && rf.spectrum.held(formatReading(held, 1)));
 }
 
 /** Frequency and level under the cursor, or else at the strongest bin. */

@@ -3,11 +3,12 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Circle } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
+import type { Picture } from '@/station/monitor/picture';
 import { words } from '@/text';
-import { usePicture } from '../useScope';
 import { Layer, Stroke } from './Layer';
 import { dotsPath, horizontalsPath, verticalsPath } from './paths';
 import { iqPosition, SIDE } from './scales';
+import { Trace } from './Trace';
 import { usePlotColors } from './usePlotColors';
 
 const AXES = horizontalsPath([0.5]) + verticalsPath([0.5]);
@@ -18,12 +19,7 @@ const IDEAL_POINTS = range(8).map((eighth) => ({
     cy: SIDE * iqPosition(Math.sin((eighth * Math.PI) / 4)),
 }));
 
-function Symbols({ color }: { color: string }): ReactNode {
-    const points = usePicture(({ frame }) => frame?.iq);
-    return (
-        <Stroke testID="iq-trace" d={dotsPath(points ?? [])} stroke={color} strokeWidth={2.5} strokeLinecap="round" />
-    );
-}
+const symbolsPath = ({ frame }: Picture): string => dotsPath(frame?.iq ?? []);
 
 export const Constellation = memo(function Constellation() {
     const { trace, grid, guide } = usePlotColors();
@@ -38,7 +34,13 @@ export const Constellation = memo(function Constellation() {
                     ))}
                 </Layer>
                 <Layer>
-                    <Symbols color={trace} />
+                    <Trace
+                        testID="iq-trace"
+                        pathOf={symbolsPath}
+                        stroke={trace}
+                        strokeWidth={2.5}
+                        strokeLinecap="round"
+                    />
                 </Layer>
             </View>
         </View>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useConnection } from '@/hooks/useConnection';
 import { useLive } from '@/hooks/useLive';
 import type { Carrier } from '@/station/model/status';
+import type { Picture } from '@/station/monitor/picture';
 import { positionOf, type Tuning } from '@/station/monitor/spectrum';
 import { formatReading } from '@/text/format';
 import { usePicture } from '../useScope';
@@ -13,6 +14,7 @@ import { CursorPad } from './CursorPad';
 import { Layer, Stroke } from './Layer';
 import { horizontalsPath, tracePath, verticalsPath } from './paths';
 import { depthOf, frequencyTicks, labelWidth, LEVEL_TICKS } from './scales';
+import { Trace } from './Trace';
 import { usePlotColors } from './usePlotColors';
 
 interface SpectrumProps {
@@ -36,19 +38,16 @@ function markersOf(carriers: readonly Carrier[], tuning: Tuning): AxisLabel[] {
     return sortBy(markers, ['position']).map((marker, index) => ({ ...marker, anchor: index === 0 ? 'end' : 'start' }));
 }
 
-function Traces({ columns, trace, held }: { columns: number; trace: string; held: string }): ReactNode {
-    const levels = usePicture(({ frame }) => frame?.binsDbfs);
-    const peaks = usePicture((picture) => picture.peaks);
+function Traces({ columns }: { columns: number }): ReactNode {
+    const { trace, held } = usePlotColors();
+    const holdsPeaks = usePicture(({ peaks }) => peaks !== null);
+    const peakPath = ({ peaks }: Picture): string => tracePath(peaks ?? [], columns);
+    const levelPath = ({ frame }: Picture): string => tracePath(frame?.binsDbfs ?? [], columns);
     return (
-        <>
-            {peaks && <Stroke testID="peak-trace" d={tracePath(peaks, columns)} stroke={held} strokeLinejoin="bevel" />}
-            <Stroke
-                testID="spectrum-trace"
-                d={tracePath(levels ?? [], columns)}
-                stroke={trace}
-                strokeLinejoin="bevel"
-            />
-        </>
+        <Layer>
+            {holdsPeaks && <Trace testID="peak-trace" pathOf={peakPath} stroke={held} strokeLinejoin="bevel" />}
+            <Trace testID="spectrum-trace" pathOf={levelPath} stroke={trace} strokeLinejoin="bevel" />
+        </Layer>
     );
 }
 
@@ -56,7 +55,7 @@ export function Spectrum({ cursor, onMoveCursor }: SpectrumProps): ReactNode {
     const [width, setWidth] = useState(WIDTH_BEFORE_LAYOUT);
     const tuning = usePicture((picture) => picture.tuning);
     const carriers = useLive(useConnection().live.status, (status) => status.carriers);
-    const { trace, held, marker, grid } = usePlotColors();
+    const { marker, grid } = usePlotColors();
     const ticks = tuning ? frequencyTicks(tuning, width) : [];
     const markers = tuning ? markersOf(carriers, tuning) : [];
     const fits = ({ position, label }: AxisLabel): boolean =>
@@ -73,9 +72,7 @@ export function Spectrum({ cursor, onMoveCursor }: SpectrumProps): ReactNode {
                         <Stroke d={LEVEL_GRID + verticalsPath(ticks.map(toPosition))} stroke={grid} />
                         <Stroke d={verticalsPath(markers.map(toPosition))} stroke={marker} strokeOpacity={0.55} />
                     </Layer>
-                    <Layer>
-                        <Traces columns={Math.ceil(width)} trace={trace} held={held} />
-                    </Layer>
+                    <Traces columns={Math.ceil(width)} />
                     <CursorPad width={width} cursor={cursor} onMove={onMoveCursor} />
                 </View>
             </Gutter>

@@ -12,6 +12,7 @@ import { formatReading } from '@/text/format';
 import { WATERFALL_RAMPS, type Rgb } from '@/theme/plots';
 import { usePicture } from '../useScope';
 import { Gutter } from './Axes';
+import { Canvas } from './Layer';
 import { FLOOR_DBFS } from './scales';
 import { paletteOf, waterfallBitmap } from './waterfallBitmap';
 
@@ -63,9 +64,9 @@ export const Waterfall = memo(function Waterfall() {
         <Column gap="xs">
             <Gutter labels={AGE_LABELS}>
                 <View accessible role="img" aria-label={rf.waterfall.summary(WATERFALL_ROWS)} style={styles.plot}>
-                    <Svg width="100%" height={WATERFALL_ROWS * ROW_HEIGHT}>
+                    <Canvas>
                         <Strips palette={palette} />
-                    </Svg>
+                    </Canvas>
                 </View>
             </Gutter>
             <Gutter>
@@ -88,5 +89,5 @@ export const Waterfall = memo(function Waterfall() {
 });
 
 const styles = StyleSheet.create((theme) => ({
-    plot: { backgroundColor: theme.colors.input, pointerEvents: 'none' },
+    plot: { height: WATERFALL_ROWS * ROW_HEIGHT, backgroundColor: theme.colors.input, pointerEvents: 'none' },
 }));
