@@ -2,7 +2,7 @@ import { talkgroupNameOf, type StationCore } from '@/station/core';
 import { EMERGENCY_PRIORITY, type Call } from '@/station/model/call';
 import type { Instant } from '@/station/model/identity';
 import { words } from '@/text';
-import { formatMoment, joinParts } from '@/text/format';
+import { formatMoment, formatTalkgroup, joinParts } from '@/text/format';
 import { describeRadio } from './describeRadio';
 import { linkTo } from './nativeNames';
 
@@ -31,9 +31,7 @@ export function callFace(core: StationCore, call: Call, endsAt: Instant): CallFa
     const isEmergency = priority === EMERGENCY_PRIORITY;
 
     return {
-        title: talkgroup
-            ? joinParts(talkgroupNameOf(core, talkgroup), words.common.talkgroupNumber(talkgroup))
-            : describeRadio(core, peer),
+        title: talkgroup ? formatTalkgroup(talkgroup, talkgroupNameOf(core, talkgroup)) : describeRadio(core, peer),
         speaker: words.glance.follow.speaking(describeRadio(core, speaker)),
         note: unheardSince
             ? joinParts(words.glance.asOf(formatMoment(unheardSince)), words.glance.follow.mayHaveEnded)

@@ -48,7 +48,7 @@ test('an individual call is named after its peer', async () => {
     const { phone, connection } = await followCall('token', { peer: 2620004 });
     await connection().names.rename('radios', 2620004, 'Gate');
     await pass();
-    expect(phone.call).toMatchObject({ title: 'Gate · 2620004', note: 'Individual call' });
+    expect(phone.call).toMatchObject({ title: '2620004 Gate', note: 'Individual call' });
 });
 
 test('it ends after four hours', async () => {
@@ -92,4 +92,13 @@ test('an activity that was swiped away or refused is not called followed', async
 
     phone.allowsActivities = false;
     expect([await follower.follow(callId), follower.followed.getState()]).toEqual([false, null]);
+});
+
+test('a talkgroup reads as it does on the screens, number first', async () => {
+    const { phone, simulator, id } = await followCall();
+    simulator.radios.regroup({ issi: 2620004, talkgroup: 91, action: 'add', name: 'Fire' });
+    await pass(5000);
+    simulator.calls.passFloor(id, 2620002);
+    await pass();
+    expect(phone.call.title).toBe('TG 91 Fire');
 });

@@ -1,8 +1,7 @@
 import { radioNameOf, type StationCore } from '@/station/core';
 import type { Issi } from '@/station/model/identity';
-import { words } from '@/text';
-import { joinParts } from '@/text/format';
+import { formatRadio } from '@/text/format';
 
 export function describeRadio(core: StationCore, issi: Issi | null): string {
-    return issi === null ? words.common.unknown : joinParts(radioNameOf(core, issi), issi);
+    return formatRadio(issi, issi === null ? null : radioNameOf(core, issi));
 }
