@@ -30,7 +30,23 @@ function asFirstRelease({ route, command, journal, simulator: { config, radios }
     };
 }
 
-function asFork({ route }) {
+/** The stack stops, and the dashboard goes on serving its last state. */
+function serveStandby({ route, command, journal, simulator: { power, timers } }) {
+    let state = 'running';
+    power.on('halt', () => (state = 'running'));
+    route('GET /api/service/status', () => json({ state }));
+    command('shutdown', () => {
+        journal.write('WARN', 'Service control: scheduling shutdown in 500ms');
+        timers.after(500, () => {
+            state = 'standby';
+            journal.write('WARN', 'Service control: entering standby (dashboard still serving)');
+        });
+    });
+}
+
+function asFork(standIn) {
+    const { route } = standIn;
+    serveStandby(standIn);
     const version = 'v0.9.0-abcd1234';
     const check = { current: version, latest: 'bost@ef012345', remote_version: '0.9.0', check_failed: false };
     route('GET /api/update/check', () => json({ ...check, update_available: true }));

@@ -12,16 +12,14 @@ import { useLive } from '@/hooks/useLive';
 import { useRuntime } from '@/hooks/useRuntime';
 import { words } from '@/text';
 import { joinParts } from '@/text/format';
-
-export const LINK_TONES = { connecting: 'info', online: 'good', offline: 'neutral', rejected: 'danger' } as const;
+import { useLinkState } from './useLinkState';
 
 /** A title with the open station and its link state beneath. It opens the station picker. */
 export function LinkCaption({ children }: { children: ReactNode }): ReactNode {
     const go = useGo();
     const name = useLive(useRuntime().stationName) ?? '';
     const { live, isDemo } = useConnection();
-    const phase = useLive(live.link, (link) => link.phase);
-    const state = words.shell.link[phase];
+    const { label: state, tone } = useLinkState(live);
 
     return (
         <>
@@ -32,7 +30,7 @@ export function LinkCaption({ children }: { children: ReactNode }): ReactNode {
                 style={styles.target}
             >
                 <Row gap="xs">
-                    <Lamp tone={LINK_TONES[phase]} />
+                    <Lamp tone={tone} />
                     <AppText variant="caption" ink="secondary" numberOfLines={1}>
                         {joinParts(state, !isDemo && name)}
                     </AppText>

@@ -9,6 +9,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { hasFault } from '@/station/model/stationError';
 import { words } from '@/text';
 import { formatMoment } from '@/text/format';
+import { StandbyNotice } from './StandbyNotice';
 
 export const LinkNotice = memo(function LinkNotice({ wide }: { wide?: boolean }) {
     const go = useGo();
@@ -17,6 +18,8 @@ export const LinkNotice = memo(function LinkNotice({ wide }: { wide?: boolean })
     const lastHeardAt = useLive(useRuntime().stations, (all) =>
         phase === 'offline' ? (lastUpdateAt ?? all.get(stationId)?.lastSeen?.at) : null,
     );
+    const isStandingBy = useLive(live.status, (status) => status.isStandingBy);
+    if (phase === 'online' && isStandingBy) return <StandbyNotice wide={wide} />;
     if (phase === 'online' || phase === 'connecting') return null;
 
     return (

@@ -6,10 +6,9 @@ import { RowFrame } from '@/components/RowFrame';
 import { ToneTag } from '@/components/ToneTag';
 import { ConnectionContext, useConnection } from '@/hooks/useConnection';
 import { useGo } from '@/hooks/useGo';
-import { useLive } from '@/hooks/useLive';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { SavedStation } from '@/runtime/savedStation';
-import { LINK_TONES } from '@/screens/frame/LinkCaption';
+import { useLinkState } from '@/screens/frame/useLinkState';
 import { hostAndPort } from '@/station/model/access';
 import { words } from '@/text';
 import { formatMoment, joinParts } from '@/text/format';
@@ -18,8 +17,7 @@ import { useSwitch } from './useSwitch';
 const { picker } = words.stations;
 
 function LinkTag(): ReactNode {
-    const phase = useLive(useConnection().live.link, (link) => link.phase);
-    return <ToneTag label={words.shell.link[phase]} tone={LINK_TONES[phase]} />;
+    return <ToneTag {...useLinkState(useConnection().live)} />;
 }
 
 export function SavedStationRow({

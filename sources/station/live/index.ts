@@ -30,7 +30,14 @@ export interface Live {
     talkgroupNames: Readable<ReadonlyMap<Gssi, string>>;
 }
 
-const UNKNOWN_STATUS: StationStatus = { version: null, brew: null, health: null, carriers: [], fallback: null };
+const UNKNOWN_STATUS: StationStatus = {
+    version: null,
+    brew: null,
+    health: null,
+    carriers: [],
+    fallback: null,
+    isStandingBy: false,
+};
 
 function followStatus(events: StationEvents): Live['status'] {
     const store = createStore(() => UNKNOWN_STATUS);

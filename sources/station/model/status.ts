@@ -31,6 +31,8 @@ export interface StationStatus {
     carriers: readonly Carrier[];
     /** Set while the station runs on its fallback config. */
     fallback: { reason: string } | null;
+    /** The station answers, but its cell is off the air until a restart. */
+    isStandingBy: boolean;
 }
 
 export interface StatusEvent {

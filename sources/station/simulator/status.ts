@@ -26,6 +26,7 @@ export function simulateStatus({ emit, lively, power, timers }: World, radios: S
         brew: 'linked',
         carriers: [{ number: 1521, downlinkHz: 438_025_000, uplinkHz: 433_025_000 }],
         fallback: null,
+        isStandingBy: false,
     };
     let trouble: Health['areas'] = {};
     let startedAt = Date.now();

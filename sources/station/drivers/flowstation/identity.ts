@@ -5,11 +5,13 @@ import { orNull, usableEntries } from '@/station/link/decoding';
 import type { StationApi } from '@/station/link/stationApi';
 import { hasFault } from '@/station/model/stationError';
 import type { Carrier } from '@/station/model/status';
+import { readStandby } from './standby';
 
-/** What the socket does not say about a station. It can change only at a restart. */
+/** What the socket does not say about a station, as of the sign-in. */
 export interface FlowIdentity {
     version: string;
     isFork: boolean;
+    wasStandingBy: boolean;
     carriers: Carrier[];
 }
 
@@ -38,7 +40,9 @@ async function readCarriers(api: StationApi): Promise<Carrier[]> {
 
 export async function readIdentity(api: StationApi): Promise<FlowIdentity> {
     const { stack_version, product_name } = await api.json(system, { path: '/api/system' });
-    return { version: stack_version, isFork: product_name !== null, carriers: await readCarriers(api) };
+    const isFork = product_name !== null;
+    const [carriers, wasStandingBy] = await Promise.all([readCarriers(api), isFork && readStandby(api)]);
+    return { version: stack_version, isFork, wasStandingBy, carriers };
 }
 
 /** Whether the station has what this FlowStation release brought. The fork has all of it, under its own numbers. */

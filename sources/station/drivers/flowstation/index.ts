@@ -17,6 +17,7 @@ import { createRadioControl } from './radioControl';
 import { followHandovers, followSelectedTalkgroups, radiosOf, translateRadioFrames } from './radioFeed';
 import { recognise } from './recognise';
 import { createSession, type FlowSession } from './session';
+import { followStandby } from './standby';
 import { createStationClock } from './stationClock';
 import { translateStatusFrames } from './statusFeed';
 import { createTraffic } from './traffic';
@@ -32,19 +33,21 @@ function openWire(setup: DriverSetup, session: FlowSession): FlowWire {
             return { url: `${originOf(setup.access().address, 'ws')}/ws`, headers: session.headers() };
         },
     });
-    return { ...wire, identity: () => identity, clock: createStationClock(wire) };
+    const isStandingBy = followStandby(wire, () => identity?.wasStandingBy ?? false);
+    return { ...wire, identity: () => identity, isStandingBy, clock: createStationClock(wire) };
 }
 
 function translateSnapshots(wire: FlowWire): void {
     const callsOf = translateCallFrames(wire);
     const statusOf = translateStatusFrames(wire);
     wire.frames.on('snapshot', (frame) => {
+        const onAir = wire.isStandingBy() ? { ...frame, ms: [], calls: [] } : frame;
         const snapshot = {
             capabilities: capabilitiesOf(wire.identity()),
             status: statusOf(frame),
-            calls: callsOf(frame),
+            calls: callsOf(onAir),
             emergencies: emergenciesOf(frame, wire),
-            ...radiosOf(frame),
+            ...radiosOf(onAir),
         };
         wire.emit({ type: 'snapshot', snapshot });
     });

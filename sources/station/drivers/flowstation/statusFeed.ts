@@ -4,11 +4,16 @@ import type { FlowFrame, FlowWire } from './frames';
 const AREAS = { service: 'core', backhaul: 'backhaul', radios: 'radios', congestion: 'congestion' } as const;
 const LEVELS = { ok: 'green', degraded: 'amber', critical: 'red' } as const;
 
-function toHealth({ domains, uptime_secs }: FlowFrame<'health'>): Health {
+/** In standby the station goes on reporting its last counts. */
+const STOPPED: Health['areas'] = { core: { level: 'red', detail: null } };
+
+function toHealth({ domains, uptime_secs }: FlowFrame<'health'>, isStandingBy: boolean): Health {
     return {
-        areas: Object.fromEntries(
-            domains.map(({ domain, level, detail }) => [AREAS[domain], { level: LEVELS[level], detail }]),
-        ),
+        areas: isStandingBy
+            ? STOPPED
+            : Object.fromEntries(
+                  domains.map(({ domain, level, detail }) => [AREAS[domain], { level: LEVELS[level], detail }]),
+              ),
         startedAt: uptime_secs === null ? null : Date.now() - uptime_secs * 1000,
     };
 }
@@ -16,15 +21,16 @@ function toHealth({ domains, uptime_secs }: FlowFrame<'health'>): Health {
 /** Translates BREW and health frames, and gives the reader of a snapshot's status. */
 export function translateStatusFrames(wire: FlowWire): (snapshot: FlowFrame<'snapshot'>) => StationStatus {
     let connected: boolean | null = null;
-    let health: Health | null = null;
+    let report: FlowFrame<'health'> | null = null;
     let hasBackhaul = false;
 
     function brew(): Brew | null {
         if (connected === null) return null;
-        if (connected) return 'linked';
+        if (connected) return wire.isStandingBy() ? 'down' : 'linked';
         // A station without BREW reports it offline too, and only its health tells the two apart.
-        if (!health) return hasBackhaul ? 'down' : null;
-        return health.areas.backhaul?.detail === 'not configured' ? 'notConfigured' : 'down';
+        if (!report) return hasBackhaul ? 'down' : null;
+        const backhaul = report.domains.find(({ domain }) => domain === 'backhaul');
+        return backhaul?.detail === 'not configured' ? 'notConfigured' : 'down';
     }
 
     wire.frames.on('brew_status', (frame) => {
@@ -33,20 +39,22 @@ export function translateStatusFrames(wire: FlowWire): (snapshot: FlowFrame<'sna
         wire.emit({ type: 'status', change: { brew: brew() } });
     });
     wire.frames.on('health', (frame) => {
-        health = toHealth(frame);
-        wire.emit({ type: 'status', change: { health, brew: brew() } });
+        report = frame;
+        wire.emit({ type: 'status', change: { health: toHealth(report, wire.isStandingBy()), brew: brew() } });
     });
 
     return (snapshot) => {
+        const isStandingBy = wire.isStandingBy();
         connected = snapshot.brew_online;
         hasBackhaul ||= connected === true;
-        health = snapshot.health && toHealth(snapshot.health);
+        report = snapshot.health;
         return {
             version: wire.identity()?.version ?? null,
-            carriers: wire.identity()?.carriers ?? [],
+            carriers: isStandingBy ? [] : (wire.identity()?.carriers ?? []),
             brew: brew(),
-            health,
+            health: report && toHealth(report, isStandingBy),
             fallback: snapshot.fallback_config_active ? { reason: snapshot.fallback_config_reason } : null,
+            isStandingBy,
         };
     };
 }

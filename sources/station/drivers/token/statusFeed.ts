@@ -23,6 +23,7 @@ export function statusOf({ version, carriers, health, fallbackReason }: TokenFra
         brew: health && toBrew(health),
         health: health && toHealth(health),
         fallback: fallbackReason === null ? null : { reason: fallbackReason },
+        isStandingBy: false,
     };
 }
 

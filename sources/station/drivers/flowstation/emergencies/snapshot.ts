@@ -47,7 +47,7 @@ function readLog(lines: readonly { ts: string; msg: string; at: Instant }[]): Em
 }
 
 /** The emergencies that are over, from the snapshot's log, and then the active ones. */
-export function emergenciesOf(snapshot: FlowFrame<'snapshot'>, { clock }: FlowWire): Emergency[] {
+export function emergenciesOf(snapshot: FlowFrame<'snapshot'>, { clock, isStandingBy }: FlowWire): Emergency[] {
     const logged = readLog(clock.dateEntries(snapshot.log));
     const listed = [
         ...snapshot.emergencies.map(toEmergency),
@@ -65,5 +65,7 @@ export function emergenciesOf(snapshot: FlowFrame<'snapshot'>, { clock }: FlowWi
             ...emergency,
             end: emergency.end ?? { at: emergency.at, reason: 'callEnded' },
         }));
-    return [...ended, ...listed.map((active, index) => ({ ...active, ref: starts[index]?.ref ?? null }))];
+    // A station in standby can neither hear an emergency nor end one.
+    const end: Emergency['end'] = isStandingBy() ? { at: Date.now(), reason: 'unknown' } : null;
+    return [...ended, ...listed.map((active, index) => ({ ...active, end, ref: starts[index]?.ref ?? null }))];
 }

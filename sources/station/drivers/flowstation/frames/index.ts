@@ -34,5 +34,6 @@ export type FlowFrame<Type extends keyof typeof flowFrames> = z.output<(typeof f
 export interface FlowWire extends Wire<typeof flowFrames> {
     /** Read anew before each connection, and null until the first. */
     identity(): FlowIdentity | null;
+    isStandingBy(): boolean;
     clock: StationClock;
 }

@@ -4,7 +4,7 @@ import { readDetails } from './details';
 import { toQuality, toRfFrame } from './signal';
 import { hostVitals, sdrVitals } from './vitals';
 
-export function createInstruments({ api, frames }: FlowWire): Instruments {
+export function createInstruments({ api, frames, isStandingBy }: FlowWire): Instruments {
     return {
         plotsGeneratedSignal: true,
         watchRf(listener) {
@@ -19,7 +19,7 @@ export function createInstruments({ api, frames }: FlowWire): Instruments {
             frames.on('sdr_health', (frame) => listener(sdrVitals(frame)));
             frames.on('snapshot', ({ last_sys_health, last_sdr_health }) => {
                 if (last_sys_health) listener(hostVitals(last_sys_health));
-                if (last_sdr_health) listener(sdrVitals(last_sdr_health));
+                if (last_sdr_health && !isStandingBy()) listener(sdrVitals(last_sdr_health));
             });
         },
         readDetails: () => readDetails(api),
