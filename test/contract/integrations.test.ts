@@ -87,8 +87,9 @@ describe.each(ALL_KINDS)('%s', (kind) => {
         ['noChats', { ...BOT, chat_ids: [] }, true],
         ['excluded', BOT, false],
         ['covered', BOT, true],
-    ])('emergency cover is %s', async (cover, telegram_alerts, telegram_alert) => {
-        const { read } = await open({ telegram_alerts, emergency: { telegram_alert } });
+    ])('emergency cover is %s after a start', async (cover, telegram_alerts, telegram_alert) => {
+        const { read, simulator } = await open({ telegram_alerts, emergency: { telegram_alert } });
+        await restart(simulator);
         expect(emergencyCoverOf(await read('bot'))).toBe(cover);
     });
 

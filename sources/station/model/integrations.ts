@@ -21,8 +21,18 @@ export const INTEGRATION_STATUSES = [
 ] as const;
 export type IntegrationStatus = (typeof INTEGRATION_STATUSES)[number];
 
-/** What the config does with emergencies for the bot. With `notConfigured` the station also drops them after 5 s. */
-export const EMERGENCY_RELAYS = ['covered', 'notConfigured', 'excluded', 'needsRestart', 'unknown'] as const;
+/**
+ * What the config does with emergencies for the bot. With `notConfigured` the station also drops them after 5 s.
+ * `unconfirmed` is a file that covers them, on a station that may have started with another.
+ */
+export const EMERGENCY_RELAYS = [
+    'covered',
+    'unconfirmed',
+    'notConfigured',
+    'excluded',
+    'needsRestart',
+    'unknown',
+] as const;
 export type EmergencyRelay = (typeof EMERGENCY_RELAYS)[number];
 
 /** Whether the station's bot would report an emergency, or the first thing that stands in the way. */

@@ -73,6 +73,7 @@ export const glance = {
         decline: 'Got it',
         bot: 'Bot alerts',
         covered: 'Covered by bot alerts',
+        unconfirmed: 'Bot alerts not confirmed',
         notCovered: 'Not covered by bot alerts',
         botUnknown: 'Not known until the station answers.',
     },

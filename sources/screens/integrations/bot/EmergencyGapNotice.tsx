@@ -16,7 +16,7 @@ export function EmergencyGapNotice({ relay }: { relay: EmergencyRelay }): ReactN
     const dialogs = useDialogs();
     const connection = useConnection();
     const offerRestart = useRestartOffer();
-    const needsEdit = relay !== 'needsRestart';
+    const needsEdit = relay === 'notConfigured' || relay === 'excluded';
 
     const mend = useStationCommand(async () => {
         if (needsEdit) {
@@ -25,12 +25,13 @@ export function EmergencyGapNotice({ relay }: { relay: EmergencyRelay }): ReactN
             await sendEmergenciesToBot(connection);
             await connection.queries.invalidateQueries({ queryKey: ['integrations', 'bot'] });
         }
-        void offerRestart(cover.needsRestart);
+        void offerRestart(needsEdit ? cover.needsRestart : cover[relay]);
     });
 
     if (relay === 'covered') return null;
     if (relay === 'unknown') return <NoticeStrip tone="neutral" title={cover.unknown} />;
     const { run, ...state } = mend;
     const action = { label: needsEdit ? labels.mend : labels.restart, onPress: run, ...state };
-    return <NoticeStrip tone="warning" title={labels.gapTitle} body={cover[relay]} action={action} />;
+    const title = relay === 'unconfirmed' ? labels.unconfirmedTitle : labels.gapTitle;
+    return <NoticeStrip tone="warning" title={title} body={cover[relay]} action={action} />;
 }

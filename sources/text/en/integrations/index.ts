@@ -64,7 +64,10 @@ export const integrations = {
     },
     views: { label: 'View', settings: 'Settings' },
     cover: {
-        covered: 'The station’s bot is set to report each emergency, whether or not Tetrode is open.',
+        covered:
+            'The station’s bot is set to report each emergency alarm, whether or not Tetrode is open. It may not report emergency calls.',
+        unconfirmed:
+            'The config sends emergencies to the bot, but the station may have started with an older one. Restart it while Tetrode is open to be sure.',
         noBot: 'This station has no bot alerts.',
         off: 'The station’s bot alerts are off.',
         noToken: 'The station’s bot has no token yet.',
@@ -77,6 +80,7 @@ export const integrations = {
     },
     bot: {
         gapTitle: 'Emergencies do not reach the bot',
+        unconfirmedTitle: 'Emergencies may not reach the bot',
         mend: 'Turn on',
         mendTitle: 'Send emergencies to the bot?',
         mendMessage: 'This sets telegram_alert in the config’s emergency table, and takes effect after a restart.',

@@ -12,7 +12,7 @@ import { readSip } from './sip';
 export { createWifi } from './wifi';
 
 export function createIntegrations(wire: FlowWire, config: ConfigControl): IntegrationControl {
-    const judgeStartup = followBotStartup(wire);
+    const judgeStartup = followBotStartup(wire, config);
 
     async function read(kind: IntegrationKind): Promise<Integration> {
         if (kind === 'sip') return readSip(wire, config);
