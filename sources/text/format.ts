@@ -11,6 +11,10 @@ export function formatMoment(at: number, precision: 'minutes' | 'seconds' = 'min
     return moment.format(`${moment.isSame(dayjs(), 'year') ? time.day : time.dayWithYear} ${clock}`);
 }
 
+export function markIfRough(timeText: string, isRough = false): string {
+    return isRough ? time.roughly(timeText) : timeText;
+}
+
 /** A length of time in its largest whole unit. */
 export function formatSpan(ms: number): string {
     const seconds = Math.max(0, Math.floor(ms / 1000));

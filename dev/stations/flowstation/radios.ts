@@ -53,7 +53,7 @@ function reportRadios(server: FlowServer): void {
                 groups: radio.talkgroups,
                 issi: radio.issi,
                 last_seen_secs_ago: secondsSince(signal?.at ?? Date.now()),
-                registered_at: Math.floor((radio.registeredAt ?? 0) / 1000),
+                registered_at: server.journal.unixSeconds(radio.registeredAt ?? 0),
                 rssi_dbfs: signal ? toDbfs(signal) : null,
                 selected_group: radio.selectedTalkgroup,
             };

@@ -1,13 +1,14 @@
 import { memo } from 'react';
 import { AppText, type AppTextProps } from '@/components/AppText';
 import { useClock } from '@/hooks/useClock';
-import { formatAge } from '@/text/format';
+import { formatAge, markIfRough } from '@/text/format';
 
 /** "3 min ago", kept current. */
-export const Age = memo(function Age({ at, ...text }: AppTextProps & { at: number }) {
+export const Age = memo(function Age({ at, isRough, ...text }: AppTextProps & { at: number; isRough?: boolean }) {
+    const age = useClock((now) => formatAge(now - at));
     return (
         <AppText variant="detail" ink="secondary" {...text}>
-            {useClock((now) => formatAge(now - at))}
+            {markIfRough(age, isRough)}
         </AppText>
     );
 });

@@ -16,6 +16,8 @@ export interface Occurrence {
     /** Milliseconds on the station's own clock. The log's never shift; a live one has only about the right time of day. */
     stationTime: number;
     isFromLog: boolean;
+    /** The station's clock was wrong or was changed, so `at` is an estimate. */
+    isRoughlyDated?: boolean;
 }
 
 export const HEARD_ACTIVITIES = ['groupCall', 'individualCall', 'sds'] as const;

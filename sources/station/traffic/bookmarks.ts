@@ -5,12 +5,12 @@ import type { Records } from '@/storage/records';
 const schema = z.object({
     /** The newest entry of the station's message log when it was last read. Null before the first read. */
     readUpTo: z.string().nullable(),
+    /** When that read began. */
+    readAt: z.number().optional(),
     /** Asks the station for messages from before the oldest on the device. */
     older: z.string().nullable(),
-    /** The station's logs must not bring back what happened before this. */
+    /** The time of a clear that left no traces. Only stored records have one. */
     clearedAt: z.number().nullable(),
-    /** The same moment by the dates in the message log, which can be days behind. */
-    messagesClearedAt: z.number().optional(),
 });
 
 /** Where the device stands in the station's logs. Each moves only after the entries that it covers are saved. */

@@ -11,13 +11,14 @@ export interface KeptMessage extends Message {
     isUnread: boolean;
 }
 
-const occurrence = z.object({
-    id: z.string(),
+export const keptTrace = z.object({
     at: z.number(),
     fingerprint: z.string(),
     stationTime: z.number(),
     isFromLog: z.boolean(),
 });
+
+const occurrence = keptTrace.extend({ id: z.string(), isRoughlyDated: z.boolean().optional() });
 
 export const keptHeard: z.ZodType<Heard> = occurrence.extend({
     issi: z.number(),

@@ -1,6 +1,6 @@
 import type { StationCore } from '@/station/core';
-import type { Instant, Issi } from '@/station/model/identity';
-import type { Heard, MessageControl } from '@/station/model/traffic';
+import type { Issi } from '@/station/model/identity';
+import type { Heard } from '@/station/model/traffic';
 import type { Readable } from '@/storage/readable';
 import type { Archive } from './archive';
 import { keepBookmarks } from './bookmarks';
@@ -27,13 +27,6 @@ export interface Traffic extends MessageSync, Pick<Mailbox, 'unread' | 'markRead
 }
 
 const KEPT_HEARD = 10_000;
-/** Two readings of one entry's time can differ by this much. */
-const DATING_ERROR_MS = 60_000;
-
-async function endOfMessageLog(station: MessageControl): Promise<Instant> {
-    const page = await station.page().catch(() => null);
-    return page ? Math.min((page.messages[0]?.at ?? 0) + DATING_ERROR_MS, Date.now()) : Date.now();
-}
 
 export function keepTraffic(core: StationCore): Traffic {
     const { events } = core.driver;
@@ -42,11 +35,11 @@ export function keepTraffic(core: StationCore): Traffic {
     const mailbox = keepMailbox(core, records, bookmarks);
     const { texts, reports, unread, markRead } = mailbox;
     const heard = keepHistory(core, {
-        records: records.folder('heard'),
+        records,
+        name: 'heard',
         schema: keptHeard,
         capacity: KEPT_HEARD,
         bookmarks,
-        clearedMark: 'clearedAt',
         news: (kept, later) => ({ durationS: later.durationS ?? kept.durationS }),
     });
 
@@ -64,11 +57,9 @@ export function keepTraffic(core: StationCore): Traffic {
         log: followSystemLog(events, core.batch),
         drafts: new Map(),
         async clear() {
-            const messagesClearedAt = await endOfMessageLog(core.driver.messages);
-            const clearedAt = Date.now();
             // The entries go first, because a full disk has no room for the bookmark until then.
             await Promise.all([texts.clear(), reports.clear(), heard.clear()]);
-            await bookmarks.update((marks) => ({ ...marks, clearedAt, messagesClearedAt, older: null }));
+            await bookmarks.update((marks) => ({ ...marks, older: null }));
         },
     };
 }

@@ -1,4 +1,4 @@
-import { partition, sumBy } from 'es-toolkit';
+import { partition, sumBy, takeRightWhile } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { StationCore } from '@/station/core';
 import type { Issi } from '@/station/model/identity';
@@ -9,6 +9,7 @@ import { RECENT_CHUNKS } from './archive';
 import type { Bookmarks } from './bookmarks';
 import { keptMessage, type KeptMessage } from './formats';
 import { keepHistory, type End, type History } from './history';
+import { placeInLog } from './reconcile';
 
 export const KEPT_TEXTS = 50_000;
 const KEPT_REPORTS = 5000;
@@ -39,9 +40,9 @@ function toKept(message: Message, isNews: boolean): KeptMessage {
 }
 
 export function keepMailbox(core: StationCore, records: Records, bookmarks: Bookmarks): Mailbox {
-    const shared = { schema: keptMessage, bookmarks, clearedMark: 'messagesClearedAt' as const, news };
-    const texts = keepHistory(core, { ...shared, records: records.folder('texts'), capacity: KEPT_TEXTS });
-    const reports = keepHistory(core, { ...shared, records: records.folder('reports'), capacity: KEPT_REPORTS });
+    const shared = { schema: keptMessage, bookmarks, records, news };
+    const texts = keepHistory(core, { ...shared, name: 'texts', capacity: KEPT_TEXTS });
+    const reports = keepHistory(core, { ...shared, name: 'reports', capacity: KEPT_REPORTS });
     const unread = createStore(() => 0);
 
     texts.subscribe(({ chunks }) => {
@@ -60,7 +61,10 @@ export function keepMailbox(core: StationCore, records: Records, bookmarks: Book
         async merge(oldestFirst, { end, isNews }) {
             const kept = oldestFirst.map((message) => toKept(message, isNews));
             const [loggedTexts, loggedReports] = partition(kept, isText);
-            return (await Promise.all([texts.merge(loggedTexts, end), reports.merge(loggedReports, end)])).flat();
+            const { readUpTo } = bookmarks.getState();
+            const unseen = new Set(takeRightWhile(kept, (message) => placeInLog(message) !== readUpTo));
+            const merges = [texts.merge(loggedTexts, end, unseen), reports.merge(loggedReports, end, unseen)];
+            return (await Promise.all(merges)).flat();
         },
         saved: () => Promise.all([texts.saved(), reports.saved()]),
     };

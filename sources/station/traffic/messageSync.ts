@@ -7,6 +7,7 @@ import type { Message, MessageControl, MessagePage } from '@/station/model/traff
 import type { Readable } from '@/storage/readable';
 import { createSerialQueue } from '@/storage/serialQueue';
 import type { Bookmarks } from './bookmarks';
+import { datedWithinGap, type LastRead } from './gapDates';
 import { KEPT_TEXTS, type Mailbox } from './mailbox';
 import { mayBeSame, placeInLog } from './reconcile';
 
@@ -43,19 +44,24 @@ export function syncMessages({ driver, lifetime }: StationCore, mailbox: Mailbox
     const inTurn = createSerialQueue();
     let retry: ReturnType<typeof setTimeout> | undefined;
     let isReadDue = false;
+    /** Held for the whole connection, so that a second read dates the same gap. */
+    let beforeGap: LastRead | null = null;
     let justMerged: { messages: Message[]; until: number } | null = null;
 
     async function fillGap(): Promise<void> {
         await bookmarks.ready;
         const isFirst = bookmarks.getState().readUpTo === null;
+        const lastRead = (beforeGap ??= bookmarks.getState());
+        const readAt = Date.now();
         const { messages, older } = await readSince(driver.messages, bookmarks.getState().readUpTo);
-        const added = await mailbox.merge([...messages].reverse(), { end: 'append', isNews: !isFirst });
+        const oldestFirst = datedWithinGap(messages, lastRead).reverse();
+        const added = await mailbox.merge(oldestFirst, { end: 'append', isNews: !isFirst });
         justMerged ??= { messages: [], until: performance.now() + OVERTAKING_MS };
         justMerged.messages = justMerged.messages.concat(added);
 
         const readUpTo = messages[0] ? placeInLog(messages[0]) : START_OF_LOG;
         const moveBookmark = (): Promise<void> =>
-            bookmarks.update((marks) => ({ ...marks, readUpTo, older: isFirst ? older : marks.older }));
+            bookmarks.update((marks) => ({ ...marks, readUpTo, readAt, older: isFirst ? older : marks.older }));
         await mailbox.saved().then(moveBookmark).catch(noop);
     }
 
@@ -84,6 +90,7 @@ export function syncMessages({ driver, lifetime }: StationCore, mailbox: Mailbox
     driver.events.on('backlog.misdated', catchUp);
     onOnline(driver.link, () => {
         justMerged = null;
+        beforeGap = null;
         catchUp();
     });
     lifetime.addEventListener('abort', () => clearTimeout(retry));

@@ -1,24 +1,27 @@
 import type { Occurrence } from '@/station/model/traffic';
 
+/** Enough of an entry to know it again. */
+export type Trace = Pick<Occurrence, 'at' | 'fingerprint' | 'stationTime' | 'isFromLog'>;
+
 const DAY_MS = 86_400_000;
 /** The log's times come in whole seconds. */
 const ROUNDING_MS = 1500;
 /** A live event can arrive this long after the station logged it. */
 const LATENESS_MS = 30_000;
 
-export const placeInLog = ({ stationTime, fingerprint }: Occurrence): string => `${stationTime} ${fingerprint}`;
+export const placeInLog = ({ stationTime, fingerprint }: Trace): string => `${stationTime} ${fingerprint}`;
 
 /** By time of day, since the date on a station's clock cannot be told from its live events. */
-function timeApart(one: Occurrence, other: Occurrence): number {
+function timeApart(one: Trace, other: Trace): number {
     const apart = Math.abs(one.stationTime - other.stationTime) % DAY_MS;
     return Math.min(apart, DAY_MS - apart);
 }
 
-export function mayBeSame(one: Occurrence, other: Occurrence): boolean {
+export function mayBeSame(one: Trace, other: Trace): boolean {
     return one.fingerprint === other.fingerprint && timeApart(one, other) <= LATENESS_MS;
 }
 
-type Pairing = (own: Occurrence, logged: Occurrence) => boolean;
+type Pairing = (own: Trace, logged: Trace) => boolean;
 
 /** One that was logged on a later day is a daily message come round again. */
 const isAwaiting: Pairing = (own, logged) => !own.isFromLog && logged.stationTime - own.stationTime < DAY_MS / 2;
@@ -39,7 +42,7 @@ interface Reconciled<Kept, Logged> {
 }
 
 /** Pairs a station's log with what is kept, one to one, so that identical entries all count. Both are oldest first. */
-export function reconcile<Kept extends Occurrence, Logged extends Occurrence>(
+export function reconcile<Kept extends Trace, Logged extends Trace>(
     kept: readonly Kept[],
     log: readonly Logged[],
 ): Reconciled<Kept, Logged> {

@@ -2,33 +2,10 @@ import { range } from 'es-toolkit';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createMemoryStore } from '@/storage/memoryStore';
 import { pass, settled } from '../../../test/support/fakeClock';
-import { launch, openApp } from '../../../test/support/openApp';
-import { NETWORK_KINDS, placeStandIn } from '../../../test/support/standIns';
+import { openApp } from '../../../test/support/openApp';
+import { NETWORK_KINDS } from '../../../test/support/standIns';
+import { kept, openAfter, say, textsOf, trafficOf, whileAway } from '../../../test/support/traffic';
 import { LIMITS } from '../model/limits';
-import { findAll } from './search';
-
-const trafficOf = (app) => app.connection().traffic;
-const kept = (app, name = 'texts') => settled(findAll([trafficOf(app)[name]]));
-const textsOf = async (app) => (await kept(app)).map(({ text }) => text).reverse();
-const say = ({ simulator }, text, from = 2620001) => simulator.traffic.transmit({ from, text });
-
-async function whileAway(app, happen) {
-    app.services.inForeground.setState(false);
-    await pass();
-    await happen();
-    app.services.inForeground.setState(true);
-    await pass(300);
-}
-
-/** The station has a past when the app first meets it. */
-async function openAfter(kind, options, happen) {
-    const app = await launch();
-    const { standIn, access } = placeStandIn(app.services.network, kind, options);
-    await happen(standIn);
-    await app.runtime.switchboard.saveAndOpen({ name: 'Hilltop', kind, access });
-    await pass(300);
-    return { ...app, simulator: standIn.simulator };
-}
 
 describe.each(NETWORK_KINDS)('history of a %s station', (kind) => {
     test('counts identical messages in one second, on both sides of a gap', async () => {

@@ -36,6 +36,7 @@ export const common = {
         clockWithSeconds: 'HH:mm:ss',
         day: 'D MMM',
         dayWithYear: 'D MMM YYYY',
+        roughly: (time: string): string => `about ${time}`,
         justNow: 'just now',
         ago: (span: string): string => `${span} ago`,
         seconds: (count: number): string => `${count} s`,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import { STATION_ISSI, type Message } from '@/station/model/traffic';
 import { words } from '@/text';
-import { formatMoment, joinParts } from '@/text/format';
+import { formatMoment, joinParts, markIfRough } from '@/text/format';
 import { radius, size, space } from '@/theme/metrics';
 import { describeMessage, STATUS_TONES } from '../describeMessage';
 import { useDestinationLabel } from '../useDestinationLabel';
@@ -23,7 +23,7 @@ export const Bubble = memo(function Bubble({ message }: { message: Message }) {
             </View>
             <AppText variant="caption" ink={status ? STATUS_TONES[status] : 'secondary'} style={styles.caption}>
                 {joinParts(
-                    formatMoment(at),
+                    markIfRough(formatMoment(at), message.isRoughlyDated),
                     !isOwn && to !== STATION_ISSI && destination,
                     status && words.traffic.messages.statuses[status],
                 )}

@@ -34,7 +34,7 @@ export const HeardRow = memo(function HeardRow({ heard }: { heard: Heard }) {
                 </AppText>
             </Column>
             <Column align="flex-end">
-                <Age at={at} />
+                <Age at={at} isRough={heard.isRoughlyDated} />
                 {activity !== 'sds' && (
                     <AppText variant="monoDetail" ink="secondary">
                         {durationS === null ? words.common.unknown : formatTimer(durationS * 1000)}

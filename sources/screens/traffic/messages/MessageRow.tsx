@@ -9,7 +9,7 @@ import type { Issi } from '@/station/model/identity';
 import { STATION_ISSI, type Message } from '@/station/model/traffic';
 import type { KeptMessage } from '@/station/traffic/formats';
 import { words } from '@/text';
-import { formatMoment } from '@/text/format';
+import { formatMoment, markIfRough } from '@/text/format';
 import type { Tone } from '@/theme/palettes';
 import { describeMessage, STATUS_TONES } from '../describeMessage';
 import { RadioTitle } from '../RadioTitle';
@@ -49,7 +49,7 @@ export const MessageRow = memo(function MessageRow({ message, onOpen }: MessageR
                         )}
                     </Column>
                     <AppText variant="caption" ink="secondary">
-                        {formatMoment(at)}
+                        {markIfRough(formatMoment(at), message.isRoughlyDated)}
                     </AppText>
                 </Row>
                 <Row align="flex-start">

@@ -4,16 +4,18 @@ import type { Snapshot } from '@/station/model/events';
 import type { Gssi, Instant, Issi } from '@/station/model/identity';
 import type { Radio, Signal } from '@/station/model/radio';
 import type { FlowFrame, FlowWire } from './frames';
+import { clockErrorIn } from './stationCalendar';
 
 function toSignal({ rssi_dbm, rssi_dbfs }: FlowFrame<'ms_rssi'>, at: Instant): Signal | null {
     if (rssi_dbm !== null) return { value: rssi_dbm, unit: 'dBm', at };
     return rssi_dbfs === null ? null : { value: rssi_dbfs, unit: 'dBFS', at };
 }
 
-export function radiosOf({ ms }: FlowFrame<'snapshot'>): Pick<Snapshot, 'radios' | 'signals' | 'talkgroupNames'> {
+export function radiosOf(snapshot: FlowFrame<'snapshot'>): Pick<Snapshot, 'radios' | 'signals' | 'talkgroupNames'> {
     const signals = new Map<Issi, Signal>();
     const talkgroupNames = new Map<Gssi, string>();
-    const radios = ms.map((entry): Radio => {
+    const clockError = clockErrorIn(snapshot);
+    const radios = snapshot.ms.map((entry): Radio => {
         const lastSeenAt = Date.now() - entry.last_seen_secs_ago * 1000;
         const signal = toSignal(entry, lastSeenAt);
         if (signal) signals.set(entry.issi, signal);
@@ -24,7 +26,7 @@ export function radiosOf({ ms }: FlowFrame<'snapshot'>): Pick<Snapshot, 'radios'
             selectedTalkgroup: entry.selected_group,
             energySaving: entry.energy_saving_mode > 0,
             // By the station's clock, which may run ahead of the phone's.
-            registeredAt: entry.registered_at && Math.min(entry.registered_at * 1000, lastSeenAt),
+            registeredAt: entry.registered_at && Math.min(entry.registered_at * 1000 - clockError, lastSeenAt),
         };
     });
     return { radios, signals, talkgroupNames };

@@ -4,6 +4,7 @@ import type { Wire } from '@/station/link/wire';
 import type { Instant } from '@/station/model/identity';
 import { keepValue } from '@/storage/keptValue';
 import type { FlowFrame, flowFrames } from './frames';
+import { clockErrorIn, createStationCalendar } from './stationCalendar';
 
 /** FlowStation writes its host's local time, never with a zone and often with no date. No result lies in the future. */
 export interface StationClock {
@@ -13,6 +14,10 @@ export interface StationClock {
     dateEntries<Entry extends { ts: string }>(oldestFirst: readonly Entry[]): (Entry & { at: Instant })[];
     /** What the station's clock shows, read as if it were UTC. Only its time of day is certain. */
     wallTime(): number;
+    /** Takes a stamp that is known to be from that instant. Tells whether stamps were read with the wrong date. */
+    learnDate(stamp: string, at: Instant): Promise<boolean>;
+    /** Whether the date is wrong, or the clock was changed at some unknown time since the last connection. */
+    isInDoubt(): boolean;
     /** Calls back when times converted so far turn out to be wrong. */
     onCorrected(listener: () => void): void;
 }
@@ -25,6 +30,8 @@ const LATENESS_MS = 30_000;
 /** A time of day up to this far ahead is taken for a fast clock, not for yesterday. */
 const DRIFT_MS = 10 * MINUTE_MS;
 const ZONE_STEP_MS = 15 * MINUTE_MS;
+/** Shorter than both summer time and winter time. */
+const SEASON_MS = 100 * DAY_MS;
 const ROUNDING_MS = 2000;
 const LEAD_FORMAT = { version: 1, schema: z.number().nullable() };
 
@@ -90,7 +97,21 @@ export function createStationClock({ frames, records }: Wire<typeof flowFrames>)
     let measured: number | undefined;
     let zone: number | undefined;
     let guess: number | undefined;
+    let formerLead: number | null = null;
+    let error = 0;
+    let hasHeardLine = false;
     const lead = (): number => measured ?? zone ?? remembered.getState() ?? guess ?? phoneZone();
+    const calendar = createStationCalendar(records, () => ({
+        lead: lead(),
+        roughLead: error === 0 ? null : error + (zone ?? phoneZone()),
+    }));
+
+    /** A change of daylight saving that the phone made too does not count, since `convert` knows when that was. */
+    function wasChanged(from: number): boolean {
+        const drift = lead() - phoneZone();
+        const shared = Math.abs(drift) > DRIFT_MS ? [] : [drift + phoneZone(Date.now() - SEASON_MS)];
+        return [lead(), ...shared].every((explained) => Math.abs(explained - from) > DRIFT_MS);
+    }
 
     /** Converts with the lead of that time. A station in the phone's zone is taken to share its daylight saving. */
     function convert(near: Instant, instantFor: (lead: number) => Instant): Instant {
@@ -101,6 +122,9 @@ export function createStationClock({ frames, records }: Wire<typeof flowFrames>)
     }
 
     frames.on('snapshot', (snapshot) => {
+        formerLead = measured ?? remembered.getState();
+        error = clockErrorIn(snapshot);
+        hasHeardLine = false;
         measured = leadFromAges(snapshot) ?? measured;
         zone = zoneFromRegistrations(snapshot) ?? zone;
         // At the first connection, the latest login is most likely the app's own.
@@ -110,7 +134,10 @@ export function createStationClock({ frames, records }: Wire<typeof flowFrames>)
         const sample = leadOf(ts, Date.now());
         if (sample === undefined) return;
         const wasWrong = Math.abs(sample - lead()) > LATENESS_MS;
-        if (wasWrong || measured === undefined) remembered.update(() => sample).catch(noop);
+        if (wasWrong || !hasHeardLine) remembered.update(() => sample).catch(noop);
+        // The clock has been set since the snapshot.
+        if (wasWrong && hasHeardLine) error = 0;
+        hasHeardLine = true;
         // The line that was quickest to arrive gives the greatest lead.
         measured = wasWrong ? sample : Math.max(sample, measured ?? sample);
         if (wasWrong) listeners.forEach((listener) => listener());
@@ -118,7 +145,7 @@ export function createStationClock({ frames, records }: Wire<typeof flowFrames>)
 
     return {
         fromStamp(stamp) {
-            const wallTime = wallTimeOf(stamp);
+            const wallTime = wallTimeOf(stamp) + calendar.daysBehind() * DAY_MS;
             if (Number.isNaN(wallTime)) return null;
             const at = convert(Date.now(), (lead) => wallTime - lead);
             return Math.min(at, Date.now());
@@ -133,7 +160,9 @@ export function createStationClock({ frames, records }: Wire<typeof flowFrames>)
             });
             return newestFirst.reverse();
         },
-        wallTime: () => Date.now() + lead(),
+        wallTime: () => Date.now() + lead() - calendar.daysBehind() * DAY_MS,
+        learnDate: (stamp, at) => calendar.learn(wallTimeOf(stamp) - at),
+        isInDoubt: () => calendar.daysBehind() !== 0 || (formerLead !== null && wasChanged(formerLead)),
         onCorrected: (listener) => void listeners.push(listener),
     };
 }

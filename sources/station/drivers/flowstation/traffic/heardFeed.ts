@@ -89,6 +89,7 @@ export function translateHeardFrames(
                 at,
                 stationTime: timeOfDay(ts),
                 isFromLog: true,
+                isRoughlyDated: clock.isInDoubt(),
             })),
         );
 }
