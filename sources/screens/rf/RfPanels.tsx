@@ -1,7 +1,8 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { usePaneLayout } from '@/components/usePaneLayout';
+import { useIsVisible, VisibleContext } from '@/hooks/useIsVisible';
 import { LiveValues } from '@/screens/shared/LiveValues';
 import { space } from '@/theme/metrics';
 import { ConstellationPanel } from './ConstellationPanel';
@@ -9,10 +10,13 @@ import { QualityPanel } from './QualityPanel';
 import { SdrPanel } from './SdrPanel';
 import { SpectrumPanel } from './SpectrumPanel';
 
-export const RfPanels = memo(function RfPanels() {
+export const RfPanels = memo(function RfPanels({ isAtTop }: { isAtTop: boolean }) {
     const { width, height } = useWindowDimensions();
     const { hasSidebar, isRoomy } = usePaneLayout();
     const isSideBySide = hasSidebar || width > height;
+    const [plotsHeight, setPlotsHeight] = useState(0);
+    // While the plots fill the window, the figures beneath rest. The first point of a scroll wakes them.
+    const showsFigures = useIsVisible() && !(isAtTop && plotsHeight >= height);
     // The SDR's state matters most when the frames have stopped and everything else is grey.
     const sdr = (
         <LiveValues>
@@ -22,7 +26,10 @@ export const RfPanels = memo(function RfPanels() {
 
     return (
         <>
-            <View style={styles.plots(isSideBySide)}>
+            <View
+                style={styles.plots(isSideBySide)}
+                onLayout={({ nativeEvent }) => setPlotsHeight(nativeEvent.layout.height)}
+            >
                 <View style={styles.column(isSideBySide ? 3 : undefined)}>
                     <SpectrumPanel />
                     {isRoomy && <QualityPanel />}
@@ -32,8 +39,12 @@ export const RfPanels = memo(function RfPanels() {
                     {isRoomy && sdr}
                 </View>
             </View>
-            {!isRoomy && <QualityPanel />}
-            {!isRoomy && sdr}
+            {!isRoomy && (
+                <VisibleContext value={showsFigures}>
+                    <QualityPanel />
+                    {sdr}
+                </VisibleContext>
+            )}
         </>
     );
 });

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Dimmed } from '@/components/dimming';
 import { PageScroll } from '@/components/PageScroll';
 import { useConnection } from '@/hooks/useConnection';
@@ -14,14 +14,15 @@ export function RfScreen(): ReactNode {
     const isVisible = useIsVisible();
     const isOnline = useIsOnline();
     const isFlowing = useMeters(({ feed }) => feed === 'live');
+    const [isAtTop, setAtTop] = useState(true);
     useEffect(() => (isVisible ? scope.watch() : undefined), [isVisible, scope]);
 
     return (
         <ScreenFrame wide>
-            <PageScroll wide>
+            <PageScroll wide onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}>
                 {isOnline && <SilenceNotice />}
                 <Dimmed value={!isOnline || !isFlowing}>
-                    <RfPanels />
+                    <RfPanels isAtTop={isAtTop} />
                 </Dimmed>
             </PageScroll>
         </ScreenFrame>
