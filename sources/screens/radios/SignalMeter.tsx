@@ -34,8 +34,7 @@ const barsPath = (count: number): string =>
         .map((bar) => `M${2.5 + bar * 7} 15.5v-${1 + bar * 4}`)
         .join('');
 
-function LitBars({ issi }: { issi: Issi }): ReactNode {
-    const { tones } = useUnistyles().theme;
+function LitBars({ issi, tones }: { issi: Issi; tones: Record<Tone, { solid: string }> }): ReactNode {
     const quality = useSignal(issi, signalQuality);
     const tone = useTone(quality ? QUALITY_TONES[quality] : 'neutral');
     return <Path d={barsPath(quality ? SIGNAL_QUALITIES.indexOf(quality) + 1 : 0)} stroke={tones[tone].solid} />;
@@ -65,14 +64,14 @@ const ReadingAge = memo(function ReadingAge({ issi }: { issi: Issi }) {
 
 /** Each part follows its own value, so a new reading redraws as little as it can. */
 export const SignalMeter = memo(function SignalMeter({ issi }: { issi: Issi }) {
-    const { colors } = useUnistyles().theme;
+    const { colors, tones } = useUnistyles().theme;
     return (
         <View style={styles.meter}>
             <View style={styles.top}>
                 <ReadingAge issi={issi} />
                 <Svg aria-hidden width={26} height={18} strokeWidth={4.5} strokeLinecap="round">
                     <Path d={barsPath(SIGNAL_QUALITIES.length)} stroke={colors.raised} />
-                    <LitBars issi={issi} />
+                    <LitBars issi={issi} tones={tones} />
                 </Svg>
             </View>
             <AppText variant="monoCaption" ink="secondary">

@@ -1,4 +1,5 @@
-const BATCH_MS = 250;
+/** Leaves a slow phone time to draw a batch before its oldest event is 300 ms old. */
+const BATCH_MS = 200;
 
 /** Asks for a store to be published on the next beat. One beat serves every store, so they cost one render. */
 export type Batcher = (publish: () => void) => void;

@@ -1,26 +1,39 @@
 import dayjs from 'dayjs';
 import { range } from 'es-toolkit';
-import { createContext, memo, useContext, useMemo, type ReactNode } from 'react';
+import { createContext, memo, useCallback, useContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/AppText';
 import type { Ink } from '@/components/dimming';
+import { Column } from '@/components/Flex';
 import { PageList } from '@/components/PageList';
 import type { LogLevel, LogLine } from '@/station/model/traffic';
 import { wordingOf } from '@/station/traffic/filters';
 import { words } from '@/text';
 import { size, space } from '@/theme/metrics';
+import { typography } from '@/theme/typography';
 import type { ScrollWatch } from '../useScrolledAway';
 
 interface LogLinesProps {
     watch: ScrollWatch;
     /** Newest first. */
     lines: readonly LogLine[];
+    /** The list is at its top, and new lines pass through it. */
+    isFlowing: boolean;
+}
+
+interface BlocksProps {
+    watch: ScrollWatch;
+    /** In the first block, which reaches past the bottom of the screen. */
+    headRows: number;
+    furtherBlocks: number;
+    /** Only the first block is drawn, at a fixed height, with room beneath it to begin a scroll. */
+    isCutOff: boolean;
 }
 
 const ROWS_PER_BLOCK = 6;
-/** Rows off the screen change with each batch too, so few are drawn. */
-const DRAW_DISTANCE = 80;
+const SHORTEST_ROW = typography.monoCaption.lineHeight + 2 * space.sm;
+const ROOM_TO_SCROLL = 2000;
 const LEVEL_INKS: Record<LogLevel, Ink> = { debug: 'secondary', info: 'info', warn: 'warning', error: 'danger' };
 
 const Lines = createContext<readonly LogLine[]>([]);
@@ -36,9 +49,9 @@ function LineLevel({ place }: { place: number }): ReactNode {
     return <AppText variant="monoCaption" ink={LEVEL_INKS[level]}>{`${words.traffic.log.levels[level]} `}</AppText>;
 }
 
-const LogRow = memo(function LogRow({ place }: { place: number }) {
+const LogRow = memo(function LogRow({ place, hasDivider }: { place: number; hasDivider: boolean }) {
     return (
-        <AppText variant="monoCaption" selectable style={styles.row(place % ROWS_PER_BLOCK > 0)}>
+        <AppText variant="monoCaption" selectable style={styles.row(hasDivider)}>
             <AppText variant="monoCaption" ink="secondary">
                 <LinePart place={place} read={timeOf} />
             </AppText>
@@ -48,46 +61,53 @@ const LogRow = memo(function LogRow({ place }: { place: number }) {
     );
 });
 
-function Block({ start }: { start: number }): ReactNode {
-    const end = Math.min(start + ROWS_PER_BLOCK, useContext(Lines).length);
-    return range(start, end).map((place) => <LogRow key={place - start} place={place} />);
+function Block({ start, rows }: { start: number; rows: number }): ReactNode {
+    const end = Math.min(start + rows, useContext(Lines).length);
+    return range(start, end).map((place) => <LogRow key={place - start} place={place} hasDivider={place > start} />);
 }
 
-const renderBlock = (start: number): ReactNode => <Block start={start} />;
-
-const Blocks = memo(function Blocks({ count, watch }: { count: number; watch: ScrollWatch }) {
-    const starts = useMemo(() => range(0, count * ROWS_PER_BLOCK, ROWS_PER_BLOCK), [count]);
-    const footer = <View style={styles.roomForButton} />;
-    return (
-        <PageList
-            items={starts}
-            keyOf={String}
-            renderRow={renderBlock}
-            drawDistance={DRAW_DISTANCE}
-            {...watch}
-            ListFooterComponent={footer}
-        />
+const Blocks = memo(function Blocks({ headRows, furtherBlocks, isCutOff, watch }: BlocksProps) {
+    const starts = [0, ...range(furtherBlocks).map((block) => headRows + block * ROWS_PER_BLOCK)];
+    const cutAt = isCutOff ? headRows * SHORTEST_ROW : undefined;
+    const renderBlock = useCallback(
+        (start: number) => (
+            <View style={styles.block(cutAt)}>
+                <Block start={start} rows={start === 0 ? headRows : ROWS_PER_BLOCK} />
+            </View>
+        ),
+        [cutAt, headRows],
     );
+    const footer = <View style={styles.block(isCutOff ? ROOM_TO_SCROLL : size.target)} />;
+    return <PageList items={starts} keyOf={String} renderRow={renderBlock} {...watch} ListFooterComponent={footer} />;
 });
 
 /**
- * In a busy log every visible line changes several times a second. So the rows stay where they are and the lines
- * flow through them: a batch changes bare strings, and the list measures a few blocks of rows and not each row.
+ * In a busy log every visible line changes several times a second. So the rows stay where they are and the lines flow
+ * through them as bare strings. Meanwhile the list is cut off beneath the fold, so that it has nothing to measure.
  */
-export function LogLines({ lines, watch }: LogLinesProps): ReactNode {
+export function LogLines({ lines, isFlowing, watch }: LogLinesProps): ReactNode {
+    const [height, setHeight] = useState(0);
+    const headRows = Math.ceil(height / SHORTEST_ROW) + 1;
+    const furtherRows = Math.max(0, lines.length - headRows);
+    const isCutOff = isFlowing && height > 0 && furtherRows > 0;
+    const furtherBlocks = isCutOff ? 0 : Math.ceil(furtherRows / ROWS_PER_BLOCK);
     return (
-        <Lines value={lines}>
-            <Blocks count={Math.ceil(lines.length / ROWS_PER_BLOCK)} watch={watch} />
-        </Lines>
+        // The greatest height is kept, so that a keyboard regroups no rows.
+        <Column grow onLayout={({ nativeEvent }) => setHeight(Math.max(height, nativeEvent.layout.height))}>
+            <Lines value={lines}>
+                <Blocks headRows={headRows} furtherBlocks={furtherBlocks} isCutOff={isCutOff} watch={watch} />
+            </Lines>
+        </Column>
     );
 }
 
 const styles = StyleSheet.create((theme) => ({
     row: (hasDivider: boolean) => ({
+        minHeight: SHORTEST_ROW,
         paddingHorizontal: space.md,
         paddingVertical: space.sm,
         borderColor: theme.colors.divider,
         borderTopWidth: hasDivider ? StyleSheet.hairlineWidth : 0,
     }),
-    roomForButton: { height: size.target },
+    block: (height?: number) => ({ height, overflow: 'hidden' }),
 }));

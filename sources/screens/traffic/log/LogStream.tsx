@@ -49,7 +49,7 @@ export function LogStream({ filter, paused, onResume }: LogStreamProps): ReactNo
     return (
         <>
             {lines.length > 0 ? (
-                <LogLines lines={lines} watch={watch} />
+                <LogLines lines={lines} isFlowing={!isAway && !paused} watch={watch} />
             ) : (
                 <NoLines isFiltered={shown.lines.length > 0} />
             )}

@@ -100,6 +100,7 @@ export function createStationClock({ frames, records }: Wire<typeof flowFrames>)
     let formerLead: number | null = null;
     let error = 0;
     let hasHeardLine = false;
+    let measuredSecond = '';
     const lead = (): number => measured ?? zone ?? remembered.getState() ?? guess ?? phoneZone();
     const calendar = createStationCalendar(records, () => ({
         lead: lead(),
@@ -131,6 +132,8 @@ export function createStationClock({ frames, records }: Wire<typeof flowFrames>)
         guess ??= leadFromLog(snapshot, [{ line: 'Dashboard: login OK', at: Date.now() }]);
     });
     frames.on('log', ({ ts }) => {
+        // One line a second measures well enough, and a busy log has hundreds.
+        if (hasHeardLine && ts.startsWith(measuredSecond)) return;
         const sample = leadOf(ts, Date.now());
         if (sample === undefined) return;
         const wasWrong = Math.abs(sample - lead()) > LATENESS_MS;
@@ -138,6 +141,7 @@ export function createStationClock({ frames, records }: Wire<typeof flowFrames>)
         // The clock has been set since the snapshot.
         if (wasWrong && hasHeardLine) error = 0;
         hasHeardLine = true;
+        measuredSecond = ts.slice(0, 'hh:mm:ss'.length);
         // The line that was quickest to arrive gives the greatest lead.
         measured = wasWrong ? sample : Math.max(sample, measured ?? sample);
         if (wasWrong) listeners.forEach((listener) => listener());
