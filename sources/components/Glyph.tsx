@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
+import { GlyphSet } from '@/assets/glyphs';
 import { inkColor, useInk, type Ink } from './dimming';
 
-export type GlyphName = keyof typeof Ionicons.glyphMap;
+export type GlyphName = keyof typeof GlyphSet.glyphMap;
 
 interface GlyphProps {
     name: GlyphName;
@@ -14,5 +14,5 @@ interface GlyphProps {
 /** Always decoration: the control or text beside it carries the meaning. */
 export const Glyph = memo(function Glyph({ name, size = 20, ink = 'text' }: GlyphProps) {
     const { theme } = useUnistyles();
-    return <Ionicons aria-hidden name={name} size={size} color={inkColor(theme, useInk(ink))} />;
+    return <GlyphSet aria-hidden name={name} size={size} color={inkColor(theme, useInk(ink))} />;
 });

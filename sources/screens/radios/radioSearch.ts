@@ -1,4 +1,4 @@
-import Fuse from 'fuse.js';
+import Fuse from 'fuse.js/basic';
 import type { Gssi, Issi } from '@/station/model/identity';
 
 export interface SearchableRadio {
