@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Circle } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
