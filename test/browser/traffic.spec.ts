@@ -24,6 +24,8 @@ test('the System Log stays put while it is paused or scrolled', async ({ app, pa
 
     await app.button('200 new lines').click();
     await expect(app.text('line 304.')).toBeInViewport();
+    // While it flows, it draws a screenful and no more.
+    await expect.poll(() => page.getByText(/line \d+\./).count()).toBeLessThan(22);
 });
 
 test('an unread text is found, answered and exported', async ({ app, page, connect }) => {

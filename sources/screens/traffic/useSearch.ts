@@ -1,14 +1,13 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useLive } from '@/hooks/useLive';
 import type { Occurrence } from '@/station/model/traffic';
-import type { Archive } from '@/station/traffic/archive';
-import { createSearch, holdAll, type Found } from '@/station/traffic/search';
+import { createSearch, holdAll, type Found, type Searchable } from '@/station/traffic/search';
 
 const PAGE_SIZE = 60;
 
 /** The newest matches in the device's history, a page at a time. Keep both arguments stable. */
 export function useSearch<Entry extends Occurrence>(
-    archives: readonly Archive<Entry>[],
+    archives: readonly Searchable<Entry>[],
     matches?: (entry: Entry) => boolean,
 ): Found<Entry> & { showMore(): void } {
     const search = useMemo(() => createSearch(archives, matches), [archives, matches]);

@@ -9,6 +9,8 @@ import type { ChunkFiles } from './chunkFiles';
 export interface Loaded<Entry> {
     /** Latest arrivals first, throughout. A chunk keeps its identity until it changes. */
     chunks: readonly (readonly Entry[])[];
+    /** Of every chunk on the device, in the same order. */
+    numbers: readonly number[];
     isWhole: boolean;
 }
 
@@ -26,14 +28,16 @@ export interface Archive<Entry> extends Readable<Loaded<Entry>>, Pick<ChunkFiles
     prepend(oldestFirst: readonly Entry[]): void;
     /** Passes each entry in memory through `change`, and saves the chunks in which one came back different. */
     revise(change: (entry: Entry) => Entry): void;
+    /** Revises one chunk and gives its entries, without taking it into memory. */
+    visit(number: number, change: (entry: Entry) => Entry): Promise<readonly Entry[]>;
 }
 
-const CHUNK_SIZE = 200;
+export const CHUNK_SIZE = 200;
 /** Enough to cover the 500 entries of FlowStation's log. */
 export const RECENT_CHUNKS = 4;
 
 export function openArchive<Entry>(files: ChunkFiles<Entry>, capacity: number, batch: Batcher): Archive<Entry> {
-    const { setState, ...readable } = createStore<Loaded<Entry>>(() => ({ chunks: [], isWhole: false }));
+    const { setState, ...readable } = createStore<Loaded<Entry>>(() => ({ chunks: [], numbers: [], isWhole: false }));
     const inTurn = createSerialQueue();
     const maxChunks = Math.ceil(capacity / CHUNK_SIZE) + 1;
     /** Every chunk, highest first. Those that were prepended are negative. */
@@ -42,7 +46,7 @@ export function openArchive<Entry>(files: ChunkFiles<Entry>, capacity: number, b
     let chunks: (readonly Entry[])[] = [];
     let holds = 0;
 
-    const current = (): Loaded<Entry> => ({ chunks, isWhole: chunks.length === numbers.length });
+    const current = (): Loaded<Entry> => ({ chunks, numbers, isWhole: chunks.length === numbers.length });
     const publish = (): void => setState(current());
 
     function settle(next: typeof chunks): void {
@@ -81,6 +85,12 @@ export function openArchive<Entry>(files: ChunkFiles<Entry>, capacity: number, b
         settle(chunks.map((chunk, place) => (place === index ? entries : chunk)));
     }
 
+    function reviseChunk(index: number, entries: readonly Entry[], change: (entry: Entry) => Entry): Entry[] {
+        const revised = entries.map(change);
+        if (revised.some((entry, place) => entry !== entries[place])) replaceChunk(index, revised);
+        return revised;
+    }
+
     const opened = files.numbers().then((found) => {
         numbers = found;
         highest = found[0] ?? 0;
@@ -116,12 +126,13 @@ export function openArchive<Entry>(files: ChunkFiles<Entry>, capacity: number, b
                 settle(isWhole ? [...chunks, entries] : chunks);
             }
         },
-        revise(change) {
-            chunks.forEach((entries, index) => {
-                const revised = entries.map(change);
-                if (revised.some((entry, place) => entry !== entries[place])) replaceChunk(index, revised);
-            });
-        },
+        revise: (change) => chunks.forEach((entries, index) => reviseChunk(index, entries, change)),
+        visit: (number, change) =>
+            inTurn(async () => {
+                const stored = await files.read(number);
+                const index = numbers.indexOf(number);
+                return reviseChunk(index, chunks[index] ?? stored ?? [], change);
+            }),
         async clear() {
             await opened;
             numbers = [];

@@ -3,7 +3,7 @@ import type { RecordFormat } from '@/storage/recordFormat';
 import type { Records } from '@/storage/records';
 import { createSaveRetry } from '@/storage/saveRetry';
 
-/** Numbered records that each stand alone. There is no index, so no two writes depend on each other. */
+/** Numbered records that each stand alone. No record lists them, so no two writes depend on each other. */
 export interface ChunkFiles<Entry> {
     /** Highest first. */
     numbers(): Promise<number[]>;

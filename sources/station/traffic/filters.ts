@@ -40,9 +40,14 @@ export function messageMatcher({ query, issi, direction }: MessageFilter): (mess
         hasWords(message.text);
 }
 
-/** What the radio wrote to anyone, and what the station wrote to it. */
+/** The radio whose conversation holds a message: what it wrote to anyone, and what the station wrote to it. */
+export function correspondentOf({ direction, from, to, toGroup }: Message): Issi | null {
+    if (direction === 'in') return from;
+    return toGroup ? null : to;
+}
+
 export function inConversationWith(issi: Issi): (message: Message) => boolean {
-    return ({ direction, from, to, toGroup }) => (direction === 'in' ? from === issi : to === issi && !toGroup);
+    return (message) => correspondentOf(message) === issi;
 }
 
 export function wordingOf({ source, text }: LogLine): string {

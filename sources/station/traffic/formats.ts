@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Issi } from '@/station/model/identity';
 import {
     HEARD_ACTIVITIES,
     MESSAGE_CONTENTS,
@@ -9,6 +10,11 @@ import {
 
 export interface KeptMessage extends Message {
     isUnread: boolean;
+}
+
+/** Marks one radio's texts as read, or everyone's. The rest keep their identity. */
+export function asRead(from?: Issi): (kept: KeptMessage) => KeptMessage {
+    return (kept) => (kept.isUnread && kept.from === (from ?? kept.from) ? { ...kept, isUnread: false } : kept);
 }
 
 export const keptTrace = z.object({

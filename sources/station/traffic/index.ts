@@ -11,7 +11,7 @@ import { syncMessages, type MessageSync } from './messageSync';
 import { followSystemLog, type SystemLog } from './systemLog';
 
 /** The operator's record of what went over the air. */
-export interface Traffic extends MessageSync, Pick<Mailbox, 'unread' | 'markRead'> {
+export interface Traffic extends MessageSync, Pick<Mailbox, 'unread' | 'markRead' | 'threadWith'> {
     texts: Archive<KeptMessage>;
     /** Positions, delivery reports and whatever else is not text. */
     reports: Archive<KeptMessage>;
@@ -33,7 +33,7 @@ export function keepTraffic(core: StationCore): Traffic {
     const records = core.records.folder('traffic');
     const bookmarks = keepBookmarks(records);
     const mailbox = keepMailbox(core, records, bookmarks);
-    const { texts, reports, unread, markRead } = mailbox;
+    const { texts, reports, unread, markRead, threadWith } = mailbox;
     const heard = keepHistory(core, {
         records,
         name: 'heard',
@@ -52,6 +52,7 @@ export function keepTraffic(core: StationCore): Traffic {
         reports,
         unread,
         markRead,
+        threadWith,
         heard,
         bookmarks,
         log: followSystemLog(events, core.batch),

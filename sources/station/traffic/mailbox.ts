@@ -7,9 +7,11 @@ import type { Readable } from '@/storage/readable';
 import type { Records } from '@/storage/records';
 import { RECENT_CHUNKS } from './archive';
 import type { Bookmarks } from './bookmarks';
-import { keptMessage, type KeptMessage } from './formats';
+import { asRead, keptMessage, type KeptMessage } from './formats';
 import { keepHistory, type End, type History } from './history';
 import { placeInLog } from './reconcile';
+import type { Searchable } from './search';
+import { keepThreads } from './threads';
 
 export const KEPT_TEXTS = 50_000;
 const KEPT_REPORTS = 5000;
@@ -19,6 +21,8 @@ export interface Mailbox {
     texts: History<KeptMessage>;
     reports: History<KeptMessage>;
     unread: Readable<number>;
+    /** For one opening of a conversation. The older texts that it loads count as read. */
+    threadWith(issi: Issi): Searchable<KeptMessage>;
     /** One radio's texts, or everyone's. */
     markRead(from?: Issi): void;
     note(live: Message): void;
@@ -53,10 +57,8 @@ export function keepMailbox(core: StationCore, records: Records, bookmarks: Book
         texts,
         reports,
         unread,
-        markRead: (from) =>
-            texts.revise((kept) =>
-                kept.isUnread && kept.from === (from ?? kept.from) ? { ...kept, isUnread: false } : kept,
-            ),
+        threadWith: keepThreads(texts, records.folder('texts')),
+        markRead: (from) => texts.revise(asRead(from)),
         note: (live) => void (isText(live) ? texts : reports).note(toKept(live, true)),
         async merge(oldestFirst, { end, isNews }) {
             const kept = oldestFirst.map((message) => toKept(message, isNews));

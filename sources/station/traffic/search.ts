@@ -1,6 +1,10 @@
 import type { Occurrence } from '@/station/model/traffic';
 import type { Archive, Loaded } from './archive';
 
+export interface Searchable<Entry> extends Pick<Archive<Entry>, 'getState' | 'hold' | 'loadUntil'> {
+    subscribe(listener: () => void): () => void;
+}
+
 export interface Found<Entry> {
     /** Newest first. */
     entries: readonly Entry[];
@@ -18,7 +22,7 @@ export interface Search<Entry> {
 }
 
 export function createSearch<Entry extends Occurrence>(
-    archives: readonly Archive<Entry>[],
+    archives: readonly Searchable<Entry>[],
     matches: (entry: Entry) => boolean = () => true,
 ): Search<Entry> {
     const byChunk = new WeakMap<readonly Entry[], Entry[]>();
@@ -68,7 +72,7 @@ export function holdAll(archives: readonly Pick<Archive<unknown>, 'hold'>[]): ()
 
 /** Every match on the device, newest first. */
 export async function findAll<Entry extends Occurrence>(
-    archives: readonly Archive<Entry>[],
+    archives: readonly Searchable<Entry>[],
     matches?: (entry: Entry) => boolean,
 ): Promise<readonly Entry[]> {
     const release = holdAll(archives);

@@ -17,12 +17,14 @@ import { Composer } from './Composer';
 const FILL = { flex: 1 };
 /** Follows new texts at the bottom, and stays put for a reader further up. */
 const STAY_PUT = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+/** The list would draw 21 screens of bubbles. */
+const DRAWN_SCREENS = 5;
 
 const labels = words.traffic.conversation;
 
 export function Conversation({ issi }: { issi: Issi }): ReactNode {
-    const { texts, markRead } = useConnection().traffic;
-    const archives = useMemo(() => [texts], [texts]);
+    const { threadWith, markRead } = useConnection().traffic;
+    const archives = useMemo(() => [threadWith(issi)], [threadWith, issi]);
     const matches = useMemo(() => inConversationWith(issi), [issi]);
     const { entries, extent, showMore } = useSearch(archives, matches);
     const list = useRef<FlatList<Message>>(null);
@@ -51,6 +53,7 @@ export function Conversation({ issi }: { issi: Issi }): ReactNode {
                         tabIndex={0}
                         data={entries}
                         renderItem={({ item }) => <Bubble message={item} />}
+                        windowSize={DRAWN_SCREENS}
                         onEndReached={showMore}
                         maintainVisibleContentPosition={STAY_PUT}
                         keyboardDismissMode="interactive"
