@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
-import { Platform, View, type ScrollViewProps } from 'react-native';
+import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 import { size, space } from '@/theme/metrics';
@@ -11,7 +11,7 @@ const FILL_HEIGHT = { flexGrow: 1 };
 
 type PageProps = PropsWithChildren<{ wide?: boolean }>;
 
-interface PageScrollProps extends PageProps, Pick<ScrollViewProps, 'onScroll'> {
+interface PageScrollProps extends PageProps {
     /** Scrolls to the end whenever this changes, for a result that appears there. */
     revealEnd?: object | null;
 }
@@ -23,7 +23,7 @@ export function FieldScroller(props: ComponentProps<typeof KeyboardAwareScrollVi
 }
 
 /** A screen's scrolling body: a centred column of sections that stays clear of the keyboard. */
-export function PageScroll({ children, wide = false, revealEnd, onScroll }: PageScrollProps): ReactNode {
+export function PageScroll({ children, wide = false, revealEnd }: PageScrollProps): ReactNode {
     const scroller = useRef<KeyboardAwareScrollViewRef>(null);
     useEffect(() => {
         if (revealEnd) scroller.current?.scrollToEnd({ animated: false });
@@ -35,8 +35,6 @@ export function PageScroll({ children, wide = false, revealEnd, onScroll }: Page
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={FILL_HEIGHT}
-            onScroll={onScroll}
-            scrollEventThrottle={16}
         >
             <View style={[styles.column(wide), styles.body]}>{children}</View>
         </FieldScroller>

@@ -1,8 +1,7 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { usePaneLayout } from '@/components/usePaneLayout';
-import { useIsVisible, VisibleContext } from '@/hooks/useIsVisible';
 import { LiveValues } from '@/screens/shared/LiveValues';
 import { space } from '@/theme/metrics';
 import { ConstellationPanel } from './ConstellationPanel';
@@ -10,13 +9,10 @@ import { QualityPanel } from './QualityPanel';
 import { SdrPanel } from './SdrPanel';
 import { SpectrumPanel } from './SpectrumPanel';
 
-export const RfPanels = memo(function RfPanels({ isAtTop }: { isAtTop: boolean }) {
+export const RfPanels = memo(function RfPanels() {
     const { width, height } = useWindowDimensions();
     const { hasSidebar, isRoomy } = usePaneLayout();
     const isSideBySide = hasSidebar || width > height;
-    const [plotsHeight, setPlotsHeight] = useState(0);
-    // While the plots fill the window, the figures beneath rest. The first point of a scroll wakes them.
-    const showsFigures = useIsVisible() && !(isAtTop && plotsHeight >= height);
     // The SDR's state matters most when the frames have stopped and everything else is grey.
     const sdr = (
         <LiveValues>
@@ -26,10 +22,7 @@ export const RfPanels = memo(function RfPanels({ isAtTop }: { isAtTop: boolean }
 
     return (
         <>
-            <View
-                style={styles.plots(isSideBySide)}
-                onLayout={({ nativeEvent }) => setPlotsHeight(nativeEvent.layout.height)}
-            >
+            <View style={styles.plots(isSideBySide)}>
                 <View style={styles.column(isSideBySide ? 3 : undefined)}>
                     <SpectrumPanel />
                     {isRoomy && <QualityPanel />}
@@ -39,12 +32,8 @@ export const RfPanels = memo(function RfPanels({ isAtTop }: { isAtTop: boolean }
                     {isRoomy && sdr}
                 </View>
             </View>
-            {!isRoomy && (
-                <VisibleContext value={showsFigures}>
-                    <QualityPanel />
-                    {sdr}
-                </VisibleContext>
-            )}
+            {!isRoomy && <QualityPanel />}
+            {!isRoomy && sdr}
         </>
     );
 });

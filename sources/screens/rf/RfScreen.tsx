@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Dimmed } from '@/components/dimming';
 import { PageScroll } from '@/components/PageScroll';
 import { useConnection } from '@/hooks/useConnection';
@@ -14,15 +14,14 @@ export function RfScreen(): ReactNode {
     const isVisible = useIsVisible();
     const isOnline = useIsOnline();
     const isFlowing = useMeters(({ feed }) => feed === 'live');
-    const [isAtTop, setAtTop] = useState(true);
     useEffect(() => (isVisible ? scope.watch() : undefined), [isVisible, scope]);
 
     return (
         <ScreenFrame wide>
-            <PageScroll wide onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}>
+            <PageScroll wide>
                 {isOnline && <SilenceNotice />}
                 <Dimmed value={!isOnline || !isFlowing}>
-                    <RfPanels isAtTop={isAtTop} />
+                    <RfPanels />
                 </Dimmed>
             </PageScroll>
         </ScreenFrame>
