@@ -17,7 +17,7 @@ test('an RF frame renders nothing but one strip of the waterfall, and a hidden s
     const drawn = trace();
     expect(await rendersDuring(() => pass(200), [View, Text, Path, Image])).toBe(1);
     await pass(800);
-    const paths = drawn.mock.calls.map(([{ d }]) => d).filter((path) => /^M\d+ \d+(L\d+ \d+){279}H/.test(path));
+    const paths = drawn.mock.calls.map(([{ d }]) => d).filter((path) => /^m(\d+ -?\d+[ H]){280}/.test(path));
     expect(new Set(paths).size).toBe(5);
 
     await act(async () => {

@@ -28,7 +28,7 @@ export interface FrameRouter<Schemas extends FrameSchemas> extends Frames<Schema
     decode(text: string): DecodedFrame | null;
 }
 
-/** zod would compile a schema at its first use, which for an emergency is the worst moment. */
+/** zod compiles a schema at its first use. That pays for the bulky type, but for an emergency it is the worst moment. */
 const UNCOMPILED = { jitless: true };
 
 export function createFrameRouter<Schemas extends FrameSchemas>(format: FrameFormat<Schemas>): FrameRouter<Schemas> {
@@ -46,7 +46,7 @@ export function createFrameRouter<Schemas extends FrameSchemas>(format: FrameFor
             if (!frame || typeof type !== 'string' || !listeners.has(type)) return null;
 
             const payload = format.payloadField ? frame[format.payloadField] : frame;
-            const parsed = format.schemas[type]?.safeParse(payload, UNCOMPILED);
+            const parsed = format.schemas[type]?.safeParse(payload, isBulky ? undefined : UNCOMPILED);
             if (!parsed?.success) return null;
             return { type, deliver: () => listeners.tell(type, parsed.data as z.output<Schemas[string]>) };
         },

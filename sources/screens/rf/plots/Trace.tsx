@@ -1,6 +1,6 @@
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { Platform } from 'react-native';
-import { G, Path, type PathProps, type StrokeProps } from 'react-native-svg';
+import { G, Path, type StrokeProps } from 'react-native-svg';
 import { useConnection } from '@/hooks/useConnection';
 import type { Picture } from '@/station/monitor/picture';
 
@@ -9,9 +9,15 @@ interface TraceProps extends StrokeProps {
     pathOf(picture: Picture): string;
 }
 
-/** On the web, react-native-svg reads these from `style`, and writes a missing `onPress` out as an attribute. */
-const asNativeProps = (d: string): PathProps & { style?: object } =>
-    Platform.OS === 'web' ? { style: { d, onPress: null } } : { d };
+/** react-native-svg's Path on the web, whose `setNativeProps` would rewrite every attribute. */
+interface WebPath {
+    elementRef: RefObject<SVGElement | null>;
+}
+
+function setPath(path: Path, d: string): void {
+    if (Platform.OS === 'web') (path as Path & WebPath).elementRef.current?.setAttribute('d', d);
+    else path.setNativeProps({ d });
+}
 
 /** A stroke that follows the RF picture. Its path is set directly, because a render costs more than the drawing. */
 export function Trace({ pathOf, testID, ...stroke }: TraceProps): ReactNode {
@@ -19,7 +25,9 @@ export function Trace({ pathOf, testID, ...stroke }: TraceProps): ReactNode {
     const path = useRef<Path>(null);
 
     useLayoutEffect(() => {
-        const draw = (): void => path.current?.setNativeProps(asNativeProps(pathOf(picture.getState())));
+        function draw(): void {
+            if (path.current) setPath(path.current, pathOf(picture.getState()));
+        }
         draw();
         return picture.subscribe(draw);
     }, [pathOf, picture]);

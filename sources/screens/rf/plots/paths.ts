@@ -4,11 +4,18 @@ import { depthOf, iqPosition, SIDE } from './scales';
 
 const place = (position: number): number => Math.round(position * SIDE);
 
+/** Written as steps from point to point, which is half as much to parse. */
 export function tracePath(levels: readonly number[], maxColumns: number): string {
-    const points = peakBins(levels, maxColumns).map(
-        (bin) => `${place(bin / levels.length)} ${place(depthOf(levels[bin] ?? 0))}`,
-    );
-    return points.length > 0 ? `M${points.join('L')}H${SIDE}` : '';
+    const steps: number[] = [];
+    const pen = { x: 0, y: 0 };
+    for (const bin of peakBins(levels, maxColumns)) {
+        const x = place(bin / levels.length);
+        const y = place(depthOf(levels[bin] ?? 0));
+        steps.push(x - pen.x, y - pen.y);
+        pen.x = x;
+        pen.y = y;
+    }
+    return steps.length > 0 ? `m${steps.join(' ')}H${SIDE}` : '';
 }
 
 /** Strokes too short to see, which round caps turn into dots. */

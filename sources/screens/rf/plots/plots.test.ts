@@ -7,19 +7,21 @@ import { paletteOf, waterfallBitmap } from './waterfallBitmap';
 
 describe('a trace', () => {
     it('runs from 0 dBFS at the top to −140 at the bottom, and stays inside the plot', () => {
-        expect(tracePath([6, -70, -140, -240], 100)).toBe('M0 0L256 512L512 1024L768 1024H1024');
+        expect(tracePath([6, -70, -140, -240], 100)).toBe('m0 0 256 512 256 512 256 0H1024');
     });
 
     it('is nothing for no bins, and a level line for constant ones', () => {
         expect(tracePath([], 100)).toBe('');
-        expect(tracePath([-35], 100)).toBe('M0 256H1024');
-        expect(tracePath(Array(512).fill(-35), 2)).toBe('M0 256L512 256H1024');
+        expect(tracePath([-35], 100)).toBe('m0 256H1024');
+        expect(tracePath(Array(512).fill(-35), 2)).toBe('m0 256 512 0H1024');
     });
 
     it('keeps a spur of one bin, at its own frequency, however narrow the plot', () => {
         fc.assert(
             fc.property(fc.nat(511), fc.integer({ min: 1, max: 900 }), (bin, columns) => {
-                const points = tracePath(Array(512).fill(-105).with(bin, -35), columns).match(/\d+ \d+/g);
+                const steps = tracePath(Array(512).fill(-105).with(bin, -35), columns).matchAll(/(\d+) (-?\d+)/g);
+                let [x, y] = [0, 0];
+                const points = [...steps].map(([, right, down]) => `${(x += +right)} ${(y += +down)}`);
                 expect(points).toContain(`${bin * 2} 256`);
                 expect(points).toHaveLength(Math.min(columns, 512));
             }),
