@@ -1,4 +1,4 @@
-import { mapValues, range } from 'es-toolkit';
+import { identity, mapValues, range } from 'es-toolkit';
 import { memo, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Image } from 'react-native-svg';
@@ -28,7 +28,7 @@ const AGE_LABELS = [rf.waterfall.newest, rf.waterfall.oldest];
 const PALETTES = mapValues(WATERFALL_RAMPS, paletteOf);
 const KEY = { rows: [range(FLOOR_DBFS, 0)], y: 0, height: 6 };
 const ROW_HEIGHT = 2;
-const STRIP_ROWS = 6;
+const MERGED_ROWS = 6;
 
 /** Its newest row settles what a strip shows, so it is encoded once. */
 const Strip = memo(
@@ -40,17 +40,18 @@ const Strip = memo(
 );
 
 /**
- * Each frame adds a strip of its newest rows, which overlaps the next by one, and slides the rest down. The strip of
- * the frame before stays beneath it, because a phone shows nothing of an image while it decodes it.
+ * Each frame adds a strip for its row and slides the rest down. Every sixth strip takes in the five before it, which
+ * stay for one more frame, because a phone shows nothing of an image while it decodes it. Strips overlap by a row.
  */
 function Strips({ palette }: Pick<StripProps, 'palette'>): ReactNode {
-    const rows = usePicture(({ waterfall }) => waterfall) ?? [];
-    const serial = usePicture((picture) => picture.serial);
-    const ages = range(rows.length).filter((age) => age < 2 || (serial - age) % STRIP_ROWS === 0);
+    const { serial, waterfall } = usePicture(identity);
+    const rows = waterfall ?? [];
+    const isMerged = (age: number): boolean => (serial - age) % MERGED_ROWS === 0;
+    const ages = range(rows.length).filter((age) => age <= (serial - 1) % MERGED_ROWS || isMerged(age));
     return (
         <G transform={`translate(0 ${serial * ROW_HEIGHT})`}>
             {ages.reverse().map((age) => {
-                const own = rows.slice(age, age + STRIP_ROWS + 1);
+                const own = rows.slice(age, age + (isMerged(age) ? MERGED_ROWS : 1) + 1);
                 const y = (age - serial) * ROW_HEIGHT;
                 return <Strip key={y} rows={own} palette={palette} y={y} height={own.length * ROW_HEIGHT} />;
             })}
