@@ -117,6 +117,10 @@ export default defineConfig(
                     message: 'Take colours from the theme.',
                 },
                 { selector: 'JSXOpeningElement[name.name="Pressable"]', message: 'Use Tappable or PressSurface.' },
+                {
+                    selector: ':matches(Identifier, JSXIdentifier)[name="vectorEffect"]',
+                    message: 'On iOS, react-native-svg leaks a non-scaling stroke at every repaint. Draw to scale.',
+                },
                 { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Take words from the text catalogue.' },
             ],
         },

@@ -1,5 +1,5 @@
-import { clamp } from 'es-toolkit';
-import { memo } from 'react';
+import { clamp, round } from 'es-toolkit';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
@@ -22,32 +22,29 @@ interface TrendLineProps {
     summary: string;
 }
 
-const SIDE = 1000;
-
-function traceOf({ points, low, high }: TrendLineProps): string {
+function traceOf({ points, low, high, height }: TrendLineProps, width: number): string {
     const [first] = points;
-    if (!first) return '';
+    if (!first || width === 0) return '';
     const span = (points.at(-1) ?? first).at - first.at;
-    const y = (value: number): number => Math.round(SIDE * clamp((high - value) / (high - low || 1), 0.04, 0.96));
-    if (span <= 0) return `M0 ${y(first.value)}H${SIDE}`;
-    return `M${points.map(({ at, value }) => `${Math.round((SIDE * (at - first.at)) / span)} ${y(value)}`).join('L')}`;
+    const y = (value: number): number => round(height * clamp((high - value) / (high - low || 1), 0.04, 0.96), 1);
+    if (span <= 0) return `M0 ${y(first.value)}H${width}`;
+    return `M${points.map(({ at, value }) => `${round((width * (at - first.at)) / span, 1)} ${y(value)}`).join('L')}`;
 }
 
 export const TrendLine = memo(function TrendLine(props: TrendLineProps) {
     const shades = useUnistyles().theme.tones[useTone(props.tone)];
-    const trace = traceOf(props);
+    const [width, setWidth] = useState(0);
+    const trace = traceOf(props, width);
     return (
-        <View accessible role="img" aria-label={props.summary}>
-            <Svg width="100%" height={props.height} viewBox={`0 0 ${SIDE} ${SIDE}`} preserveAspectRatio="none">
-                <Path d={trace && `${trace}V${SIDE}H0Z`} fill={shades.fill} />
-                <Path
-                    d={trace}
-                    fill="none"
-                    stroke={shades.solid}
-                    strokeWidth={2}
-                    strokeLinejoin="round"
-                    vectorEffect="non-scaling-stroke"
-                />
+        <View
+            accessible
+            role="img"
+            aria-label={props.summary}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+        >
+            <Svg width="100%" height={props.height}>
+                <Path d={trace && `${trace}V${props.height}H0Z`} fill={shades.fill} />
+                <Path d={trace} fill="none" stroke={shades.solid} strokeWidth={2} strokeLinejoin="round" />
             </Svg>
         </View>
     );

@@ -7,10 +7,11 @@ import { words } from '@/text';
 import { usePicture } from '../useScope';
 import { Layer, Stroke } from './Layer';
 import { verticalsPath } from './paths';
+import type { Box } from './scales';
 import { usePlotColors } from './usePlotColors';
 
 interface CursorPadProps {
-    width: number;
+    box: Box;
     cursor: number | null;
     onMove(position: number): void;
 }
@@ -18,17 +19,18 @@ interface CursorPadProps {
 const labels = words.instruments.rf.spectrum;
 
 /** Lies over the spectrum: draws the cursor, takes the touches and speaks for the plot. */
-export function CursorPad({ width, cursor, onMove }: CursorPadProps): ReactNode {
+export function CursorPad({ box, cursor, onMove }: CursorPadProps): ReactNode {
     const { guide } = usePlotColors();
     const tuning = usePicture((picture) => picture.tuning);
     const edge = (side: number): string => formatFrequency(tuning && tuning.centerHz + (side * tuning.spanHz) / 2);
-    const follow = ({ nativeEvent }: GestureResponderEvent): void => onMove(clamp(nativeEvent.locationX / width, 0, 1));
+    const follow = ({ nativeEvent }: GestureResponderEvent): void =>
+        onMove(clamp(nativeEvent.locationX / box.width, 0, 1));
 
     return (
         <>
             {cursor !== null && (
-                <Layer>
-                    <Stroke d={verticalsPath([cursor])} stroke={guide} />
+                <Layer box={box}>
+                    <Stroke d={verticalsPath([cursor], box)} stroke={guide} />
                 </Layer>
             )}
             <View

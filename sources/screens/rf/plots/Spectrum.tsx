@@ -13,7 +13,7 @@ import { Gutter, LabelStrip, type AxisLabel } from './Axes';
 import { CursorPad } from './CursorPad';
 import { Layer, Stroke } from './Layer';
 import { horizontalsPath, tracePath, verticalsPath } from './paths';
-import { depthOf, frequencyTicks, labelWidth, LEVEL_TICKS } from './scales';
+import { depthOf, frequencyTicks, labelWidth, LEVEL_TICKS, type Box } from './scales';
 import { Trace } from './Trace';
 import { usePlotColors } from './usePlotColors';
 
@@ -24,8 +24,8 @@ interface SpectrumProps {
 }
 
 const WIDTH_BEFORE_LAYOUT = 280;
+const HEIGHT = 210;
 const LEVEL_LABELS = LEVEL_TICKS.map((dbfs) => formatReading(dbfs, 0));
-const LEVEL_GRID = horizontalsPath(LEVEL_TICKS.map(depthOf)) + verticalsPath([0, 1]);
 
 const toPosition = ({ position }: AxisLabel): number => position;
 
@@ -38,13 +38,13 @@ function markersOf(carriers: readonly Carrier[], tuning: Tuning): AxisLabel[] {
     return sortBy(markers, ['position']).map((marker, index) => ({ ...marker, anchor: index === 0 ? 'end' : 'start' }));
 }
 
-function Traces({ columns }: { columns: number }): ReactNode {
+function Traces({ box }: { box: Box }): ReactNode {
     const { trace, held } = usePlotColors();
     const holdsPeaks = usePicture(({ peaks }) => peaks !== null);
-    const peakPath = ({ peaks }: Picture): string => tracePath(peaks ?? [], columns);
-    const levelPath = ({ frame }: Picture): string => tracePath(frame?.binsDbfs ?? [], columns);
+    const peakPath = ({ peaks }: Picture): string => tracePath(peaks ?? [], box);
+    const levelPath = ({ frame }: Picture): string => tracePath(frame?.binsDbfs ?? [], box);
     return (
-        <Layer>
+        <Layer box={box}>
             {holdsPeaks && <Trace testID="peak-trace" pathOf={peakPath} stroke={held} strokeLinejoin="bevel" />}
             <Trace testID="spectrum-trace" pathOf={levelPath} stroke={trace} strokeLinejoin="bevel" />
         </Layer>
@@ -56,6 +56,7 @@ export function Spectrum({ cursor, onMoveCursor }: SpectrumProps): ReactNode {
     const tuning = usePicture((picture) => picture.tuning);
     const carriers = useLive(useConnection().live.status, (status) => status.carriers);
     const { marker, grid } = usePlotColors();
+    const box = { width, height: HEIGHT };
     const ticks = tuning ? frequencyTicks(tuning, width) : [];
     const markers = tuning ? markersOf(carriers, tuning) : [];
     const fits = ({ position, label }: AxisLabel): boolean =>
@@ -68,12 +69,13 @@ export function Spectrum({ cursor, onMoveCursor }: SpectrumProps): ReactNode {
             </Gutter>
             <Gutter labels={LEVEL_LABELS}>
                 <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
-                    <Layer>
-                        <Stroke d={LEVEL_GRID + verticalsPath(ticks.map(toPosition))} stroke={grid} />
-                        <Stroke d={verticalsPath(markers.map(toPosition))} stroke={marker} strokeOpacity={0.55} />
+                    <Layer box={box}>
+                        <Stroke d={horizontalsPath(LEVEL_TICKS.map(depthOf), box)} stroke={grid} />
+                        <Stroke d={verticalsPath([0, ...ticks.map(toPosition), 1], box)} stroke={grid} />
+                        <Stroke d={verticalsPath(markers.map(toPosition), box)} stroke={marker} strokeOpacity={0.55} />
                     </Layer>
-                    <Traces columns={Math.ceil(width)} />
-                    <CursorPad width={width} cursor={cursor} onMove={onMoveCursor} />
+                    <Traces box={box} />
+                    <CursorPad box={box} cursor={cursor} onMove={onMoveCursor} />
                 </View>
             </Gutter>
             <Gutter>
@@ -84,5 +86,5 @@ export function Spectrum({ cursor, onMoveCursor }: SpectrumProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    plot: { height: 210 },
+    plot: { height: HEIGHT },
 });

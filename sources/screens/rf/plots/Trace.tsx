@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { G, Path, type StrokeProps } from 'react-native-svg';
 import { useConnection } from '@/hooks/useConnection';
 import type { Picture } from '@/station/monitor/picture';
+import { THIN_LINE } from './Layer';
 
 interface TraceProps extends StrokeProps {
     testID: string;
@@ -33,8 +34,8 @@ export function Trace({ pathOf, testID, ...stroke }: TraceProps): ReactNode {
     }, [pathOf, picture]);
 
     return (
-        <G fill="none" {...stroke}>
-            <Path ref={path} testID={testID} d="" vectorEffect="non-scaling-stroke" />
+        <G {...THIN_LINE} {...stroke}>
+            <Path ref={path} testID={testID} d="" />
         </G>
     );
 }

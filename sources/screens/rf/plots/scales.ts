@@ -1,8 +1,14 @@
 import { clamp, range } from 'es-toolkit';
 import { positionOf, type Tuning } from '@/station/monitor/spectrum';
 
-/** Paths are drawn in a square of this side, which is stretched over the plot. */
-export const SIDE = 1024;
+/** A plot's size in points. */
+export interface Box {
+    width: number;
+    height: number;
+}
+
+/** Paths are written in whole units. */
+export const UNITS_PER_POINT = 4;
 
 /** Fixed, so that a level which moves on the plot has really moved. */
 export const FLOOR_DBFS = -140;
