@@ -4,7 +4,10 @@ import { expect, test } from './fixtures';
 
 test('the System Log stays put while it is paused or scrolled', async ({ app, page, connect }) => {
     const { simulator } = await connect('flowstation');
-    const write = (from, to) => range(from, to).forEach((number) => simulator.log('info', 'Test', `line ${number}.`));
+    const write = (from, to) =>
+        range(from, to).forEach((number) =>
+            simulator.log('info', 'Test', `line ${number}.${number === 303 ? ' long'.repeat(30) : ''}`),
+        );
     await app.open('/log');
     write(0, 100);
     await expect(app.text('line 99.')).toBeInViewport();
@@ -15,6 +18,8 @@ test('the System Log stays put while it is paused or scrolled', async ({ app, pa
     await expect(app.text('line 104.')).toBeInViewport();
 
     await app.text('line 100.').hover();
+    const touches = [{ identifier: 0, clientX: 100, clientY: 400 }];
+    await app.text('line 100.').dispatchEvent('touchstart', { touches, changedTouches: touches });
     await page.mouse.wheel(0, 900);
     await expect(app.text('line 70.')).toBeInViewport();
     await expect(app.button('Back to the newest')).toBeVisible();
@@ -24,8 +29,9 @@ test('the System Log stays put while it is paused or scrolled', async ({ app, pa
 
     await app.button('200 new lines').click();
     await expect(app.text('line 304.')).toBeInViewport();
-    // While it flows, it draws a screenful and no more.
+    // While it flows, it draws a screenful and no more, and squeezes no row.
     await expect.poll(() => page.getByText(/line \d+\./).count()).toBeLessThan(22);
+    expect((await app.text('line 303.').boundingBox()).height).toBeGreaterThan(70);
 });
 
 test('an unread text is found, answered and exported', async ({ app, page, connect }) => {

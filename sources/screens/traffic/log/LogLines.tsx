@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import { createContext, memo, useCallback, useContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -78,7 +78,17 @@ const Blocks = memo(function Blocks({ headRows, furtherBlocks, isCutOff, watch }
         [cutAt, headRows],
     );
     const footer = <View style={styles.block(isCutOff ? ROOM_TO_SCROLL : size.target)} />;
-    return <PageList items={starts} keyOf={String} renderRow={renderBlock} {...watch} ListFooterComponent={footer} />;
+    // The items are only places. If a finger held them, a drag from the top would find no further blocks.
+    return (
+        <PageList
+            onTouchStart={noop}
+            items={starts}
+            keyOf={String}
+            renderRow={renderBlock}
+            {...watch}
+            ListFooterComponent={footer}
+        />
+    );
 });
 
 /**
@@ -103,6 +113,7 @@ export function LogLines({ lines, isFlowing, watch }: LogLinesProps): ReactNode 
 
 const styles = StyleSheet.create((theme) => ({
     row: (hasDivider: boolean) => ({
+        flexShrink: 0,
         minHeight: SHORTEST_ROW,
         paddingHorizontal: space.md,
         paddingVertical: space.sm,
