@@ -14,14 +14,16 @@ export function useSearch<Entry extends Occurrence>(
     const [depth, setDepth] = useState({ search, wanted: PAGE_SIZE });
     const wanted = depth.search === search ? depth.wanted : PAGE_SIZE;
     const found = useLive({ subscribe: search.subscribe, getState: () => search.find(wanted) });
+    const isSearching = found.extent === 'searching';
     const hasMore = found.extent === 'more';
 
     useEffect(() => holdAll(archives), [archives]);
     useEffect(() => {
+        if (!isSearching) return;
         const superseded = new AbortController();
         void search.load(wanted, superseded.signal);
         return () => superseded.abort();
-    }, [search, wanted]);
+    }, [isSearching, search, wanted]);
 
     const showMore = useCallback(() => {
         if (hasMore) setDepth({ search, wanted: wanted + PAGE_SIZE });
