@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
+import { createMemoryStore } from '@/storage/memoryStore';
 import { pass, settled } from '../../../test/support/fakeClock';
 import { openApp } from '../../../test/support/openApp';
 import { jumpClock } from '../../../test/support/openWatch';
@@ -80,4 +81,23 @@ describe.each(NETWORK_KINDS)('clearing the history of a %s station', (kind) => {
         say(app, 'new');
         expect(await textsOf(await app.relaunch())).toEqual(['new']);
     });
+});
+
+test.each(['killed', 'full'])('a clear holds when the phone is %s', async (trouble) => {
+    const store = createMemoryStore();
+    let isWritable = true;
+    const storage = {
+        ...store,
+        set: async (key, text) => (isWritable ? store.set(key, text) : Promise.reject(new Error(trouble))),
+        remove: (key) => store.remove(key).then(() => (isWritable = trouble === 'full')),
+    };
+    const app = await openApp('flowstation', {}, { storage });
+    isWritable = true;
+    say(app, 'private');
+    await pass(1000);
+
+    isWritable = trouble === 'killed';
+    await Promise.allSettled([clear(app)]);
+    isWritable = true;
+    expect(await textsOf(await app.relaunch())).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { attemptAsync, sumBy } from 'es-toolkit';
 import type { z } from 'zod';
 import type { StationCore } from '@/station/core';
 import type { Occurrence } from '@/station/model/traffic';
@@ -91,9 +91,10 @@ export function keepHistory<Entry extends Occurrence>(
     async function clear(): Promise<void> {
         const release = archive.hold();
         const latest = await atLeastLatest(KEPT_TRACES).finally(release);
-        // The entries go first, because a full disk has no room for their traces until then.
+        const [failure] = await attemptAsync(() => cleared.add(latest));
         await archive.clear();
-        await cleared.add(latest);
+        // A full disk has room for the traces only now.
+        if (failure) await cleared.add(latest);
     }
 
     return {
