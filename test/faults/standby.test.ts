@@ -82,3 +82,13 @@ describe('the Bost fork in standby', () => {
         expect(app.services.alerts.notified).toMatchObject([{ issi: 2620003 }]);
     });
 });
+
+it.each([500, 503])('a Bost station whose standby route answers %i still raises emergencies', async (status) => {
+    const { connection, simulator, standIn } = await openVersion('Bost');
+    standIn.route('GET /api/service/status', () => ({ ...json({}), status }));
+    connection().driver.link.retryNow();
+    await pass(300);
+    simulator.emergencies.raise(2620003);
+    await pass();
+    expect(connection().incidents.attention.getState()).toMatchObject([{ issi: 2620003, end: null }]);
+});

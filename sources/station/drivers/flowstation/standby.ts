@@ -14,7 +14,8 @@ export async function readStandby(api: StationApi): Promise<boolean> {
     try {
         return (await api.json(serviceStatus, { path: '/api/service/status' })).state === 'standby';
     } catch (error) {
-        if (hasFault(error, 'unsupported', 'badReply')) return false;
+        // A fault of this route must not keep the feed, and so emergencies, away. The log tells of standby too.
+        if (hasFault(error, 'unsupported', 'badReply', 'refused', 'gateway')) return false;
         throw error;
     }
 }

@@ -87,7 +87,10 @@ export function followBotStartup(
         isOnFallback = status.fallback !== null;
     });
     onOnline(link, () => noteStart(startedAt));
-    events.on('status', ({ change }) => startedAt === null && noteStart(change.health?.startedAt));
+    events.on('status', ({ change }) => {
+        if (startedAt === null) noteStart(change.health?.startedAt);
+        else startedAt = change.health?.startedAt ?? startedAt;
+    });
 
     return async (file) => {
         const [startup] = await Promise.all([judgeByGaps(file), startChecked]);
