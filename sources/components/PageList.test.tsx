@@ -26,3 +26,10 @@ test('a row stays under the finger until it lifts', () => {
     fireEvent(screen.getByText('b'), 'touchEnd');
     expect(screen.queryByText('a')).toBeNull();
 });
+
+test('a row that is pushed down from the top gives up its round corners', () => {
+    render(listOf(['b', 'c']));
+    screen.rerender(listOf(['a', 'b', 'c']));
+    const rounded = screen.UNSAFE_getAllByType(View).filter(({ props }) => props.style?.borderTopLeftRadius > 0);
+    expect(rounded.map((cell) => cell.findByType(Text).props.children)).toEqual(['a']);
+});

@@ -18,14 +18,16 @@ interface PageListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'rende
 export function PageList<Item>({ items: latestItems, keyOf, renderRow, ...props }: PageListProps<Item>): ReactNode {
     const { bottom } = useSafeAreaInsets();
     const [items, touchHandlers] = useHeldWhileTouched(latestItems);
+    // Not by index, because FlashList does not draw a row again when only that changes.
+    const [firstItem] = items;
     const lastItem = items.at(-1);
     const renderItem = useCallback<ListRenderItem<Item>>(
-        ({ item, index }) => (
+        ({ item }) => (
             <View style={styles.column}>
-                <View style={styles.cell(index === 0, item === lastItem)}>{renderRow(item)}</View>
+                <View style={styles.cell(item === firstItem, item === lastItem)}>{renderRow(item)}</View>
             </View>
         ),
-        [renderRow, lastItem],
+        [renderRow, firstItem, lastItem],
     );
 
     return (
