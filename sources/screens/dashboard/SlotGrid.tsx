@@ -21,8 +21,10 @@ export function SlotGrid(): ReactNode {
     const isStale = useContext(Dimmed);
     const calls = useLive(live.calls);
     const carriers = useLive(live.status, (status) => status.carriers);
-    const { rows, unplaced } = planSlots(carriers, [...calls.values()]);
+    const isStandingBy = useLive(live.status, (status) => status.isStandingBy);
+    if (isStandingBy) return null;
 
+    const { rows, unplaced } = planSlots(carriers, [...calls.values()]);
     return (
         <PanelSection title={isStale ? labels.lastCalls : joinParts(labels.liveCalls, calls.size)}>
             <Column gap="md" style={styles.grid}>
