@@ -71,3 +71,19 @@ test('a broadcast on a carousel repeats a finite number of times, and can be can
     await app.button('Cancel broadcast: Net at eight').click();
     await expect(app.text('No broadcasts queued')).toBeVisible();
 });
+
+test('a long conversation scrolls back to its first text', async ({ app, page, connect }) => {
+    const { simulator } = await connect('flowstation');
+    range(50).forEach((number) => simulator.traffic.transmit({ from: 2620001, text: `text ${number}.` }));
+    await app.open('/messages/2620001');
+    await expect(app.text('text 49.')).toBeInViewport();
+
+    await expect(async () => {
+        await page
+            .getByText(/^text \d+\./)
+            .filter({ visible: true })
+            .last()
+            .scrollIntoViewIfNeeded();
+        await expect(app.text('text 0.')).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+});

@@ -64,8 +64,10 @@ export function keepThreads(texts: Archive<KeptMessage>, records: Records): (iss
                 const entries = await texts.visit(number, asRead(issi));
                 const own = entries.filter(inConversationWith(issi));
                 visited.set(number, own);
+                if (number in index) continue;
+                unlisted.push([number, entries]);
+                // Without the index this can take a while, so finds show as they come.
                 if (own.length > 0) visits.setState(visited.size);
-                if (!(number in index)) unlisted.push([number, entries]);
             }
             visits.setState(visited.size);
             await addToIndex(unlisted).catch(noop);

@@ -19,6 +19,8 @@ const FILL = { flex: 1 };
 const STAY_PUT = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
 /** The list would draw 21 screens of bubbles. */
 const DRAWN_SCREENS = 5;
+/** Small, because each text of a radio that seldom writes costs a read from the device. */
+const PAGE_SIZE = 16;
 
 const labels = words.traffic.conversation;
 
@@ -26,7 +28,7 @@ export function Conversation({ issi }: { issi: Issi }): ReactNode {
     const { threadWith, markRead } = useConnection().traffic;
     const archives = useMemo(() => [threadWith(issi)], [threadWith, issi]);
     const matches = useMemo(() => inConversationWith(issi), [issi]);
-    const { entries, extent, showMore } = useSearch(archives, matches);
+    const { entries, extent, showMore } = useSearch(archives, matches, PAGE_SIZE);
     const list = useRef<FlatList<Message>>(null);
     const isVisible = useIsVisible();
 
@@ -55,6 +57,7 @@ export function Conversation({ issi }: { issi: Issi }): ReactNode {
                         renderItem={({ item }) => <Bubble message={item} />}
                         windowSize={DRAWN_SCREENS}
                         onEndReached={showMore}
+                        onEndReachedThreshold={0.4}
                         maintainVisibleContentPosition={STAY_PUT}
                         keyboardDismissMode="interactive"
                     />
