@@ -21,7 +21,7 @@ const OTHERS_NAMED = 2;
 const REHEARSAL = (
     <Activity mode="hidden">
         <View aria-hidden>
-            <AlarmBar isAlarming title="" detail="" onOpen={noop} onDismiss={noop} />
+            <AlarmBar isAlarming title="" detail={formatMoment(Date.now())} onOpen={noop} onDismiss={noop} />
             <CountBubble count={1} />
         </View>
     </Activity>
