@@ -24,6 +24,10 @@ export type EventOf<Type extends StationEvent['type']> = Extract<StationEvent, {
 export type Emit = (event: StationEvent) => void;
 export type Unsubscribe = () => void;
 
+export function joinStops(stops: readonly Unsubscribe[]): Unsubscribe {
+    return () => stops.forEach((stop) => stop());
+}
+
 export interface StationEvents {
     on<Type extends StationEvent['type']>(type: Type, listener: (event: EventOf<Type>) => void): Unsubscribe;
     onEach(listener: (event: StationEvent) => void): Unsubscribe;

@@ -17,3 +17,5 @@ export function parseIdentity(typed: string): number | null {
     if (!/^(\d+([\s-]+\d+)*|\d{1,3}([.,'’]\d{3})+)$/.test(text)) return null;
     return identitySchema.safeParse(Number(text.replace(/\D/g, ''))).data ?? null;
 }
+
+export const DAY_MS = 86_400_000;

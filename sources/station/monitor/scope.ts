@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { StationCore } from '@/station/core';
-import type { Unsubscribe } from '@/station/model/events';
+import { joinStops, type Unsubscribe } from '@/station/model/events';
 import type { Instant } from '@/station/model/identity';
 import type { RfReport, SdrState, TxQuality } from '@/station/model/instruments';
 import { isOnline } from '@/station/model/link';
@@ -96,10 +96,10 @@ export function createScope({ driver }: StationCore): Scope {
 
     function watch(): Unsubscribe {
         const timer = setInterval(tick, 1000);
-        const stops = [driver.instruments.watchRf(receive), driver.events.on('snapshot', forget)];
+        const stopListening = joinStops([driver.instruments.watchRf(receive), driver.events.on('snapshot', forget)]);
         return () => {
             clearInterval(timer);
-            stops.forEach((stop) => stop());
+            stopListening();
             forget();
             wipe();
         };

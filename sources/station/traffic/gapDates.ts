@@ -1,9 +1,8 @@
 import { clamp } from 'es-toolkit';
-import type { Instant } from '@/station/model/identity';
+import { DAY_MS, type Instant } from '@/station/model/identity';
 import type { Message } from '@/station/model/traffic';
 import { placeInLog } from './reconcile';
 
-const DAY_MS = 86_400_000;
 /** Two readings of one entry's time can differ by this much. */
 const DATING_ERROR_MS = 60_000;
 /** Up to this much too early is taken for a change of daylight saving, not for a wrong date. */

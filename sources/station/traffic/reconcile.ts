@@ -1,9 +1,9 @@
+import { DAY_MS } from '@/station/model/identity';
 import type { Occurrence } from '@/station/model/traffic';
 
 /** Enough of an entry to know it again. */
 export type Trace = Pick<Occurrence, 'at' | 'fingerprint' | 'stationTime' | 'isFromLog'>;
 
-const DAY_MS = 86_400_000;
 /** The log's times come in whole seconds. */
 const ROUNDING_MS = 1500;
 /** A live event can arrive this long after the station logged it. */

@@ -1,3 +1,4 @@
+import { joinStops } from '@/station/model/events';
 import type { Occurrence } from '@/station/model/traffic';
 import type { Archive, Loaded } from './archive';
 
@@ -58,16 +59,12 @@ export function createSearch<Entry extends Occurrence>(
                 signal.aborted || matchesIn(loaded, wanted).length > wanted;
             await Promise.all(archives.map((archive) => archive.loadUntil(isEnough)));
         },
-        subscribe(listener) {
-            const subscriptions = archives.map((archive) => archive.subscribe(listener));
-            return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-        },
+        subscribe: (listener) => joinStops(archives.map((archive) => archive.subscribe(listener))),
     };
 }
 
 export function holdAll(archives: readonly Pick<Archive<unknown>, 'hold'>[]): () => void {
-    const holds = archives.map((archive) => archive.hold());
-    return () => holds.forEach((release) => release());
+    return joinStops(archives.map((archive) => archive.hold()));
 }
 
 /** Every match on the device, newest first. */

@@ -1,6 +1,7 @@
 import { noop, pick, takeWhile, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { joinStops } from '@/station/model/events';
 import type { Issi } from '@/station/model/identity';
 import type { Records } from '@/storage/records';
 import { CHUNK_SIZE, type Archive, type Loaded } from './archive';
@@ -77,10 +78,7 @@ export function keepThreads(texts: Archive<KeptMessage>, records: Records): (iss
             loadUntil,
             hold: texts.hold,
             getState: () => withVisited(texts.getState()),
-            subscribe(listener) {
-                const subscriptions = [texts.subscribe(listener), visits.subscribe(listener)];
-                return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-            },
+            subscribe: (listener) => joinStops([texts.subscribe(listener), visits.subscribe(listener)]),
         };
     };
 }

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import { z } from 'zod';
+import { DAY_MS } from '@/station/model/identity';
 import { keepValue } from '@/storage/keptValue';
 import type { Records } from '@/storage/records';
 import type { FlowFrame } from './frames';
@@ -19,7 +20,6 @@ interface ClockReading {
     roughLead: number | null;
 }
 
-const DAY_MS = 86_400_000;
 /** A time of day that has moved further than this shows that the clock was set, and perhaps its date. */
 const SAME_SETTING_MS = 60_000;
 /** An uptime is as old as the station's last health report. */

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { z } from 'zod';
 import type { Wire } from '@/station/link/wire';
-import type { Instant } from '@/station/model/identity';
+import { DAY_MS, type Instant } from '@/station/model/identity';
 import { keepValue } from '@/storage/keptValue';
 import type { FlowFrame, flowFrames } from './frames';
 import { clockErrorIn, createStationCalendar } from './stationCalendar';
@@ -24,7 +24,6 @@ export interface StationClock {
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 /** A line can arrive this late. A greater difference means that a clock was set. */
 const LATENESS_MS = 30_000;
 /** A time of day up to this far ahead is taken for a fast clock, not for yesterday. */

@@ -1,3 +1,4 @@
+import { joinStops } from '@/station/model/events';
 import type { Instruments } from '@/station/model/instruments';
 import type { FlowWire } from '../frames';
 import { readDetails } from './details';
@@ -8,11 +9,10 @@ export function createInstruments({ api, frames, isStandingBy }: FlowWire): Inst
     return {
         plotsGeneratedSignal: true,
         watchRf(listener) {
-            const stops = [
+            return joinStops([
                 frames.on('tx_visual', (frame) => listener({ frame: toRfFrame(frame) })),
                 frames.on('tx_quality', (frame) => listener({ quality: toQuality(frame) })),
-            ];
-            return () => stops.forEach((stop) => stop());
+            ]);
         },
         onVitals(listener) {
             frames.on('sys_health', (frame) => listener(hostVitals(frame)));
